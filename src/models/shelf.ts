@@ -1,0 +1,37 @@
+import type { Dictionary } from '@/models/dictionary';
+import type { PickedFile } from '@/models/files';
+import type { ImportFailure, ImportFormat, ImportProgress, ImportSummary } from '@/models/import';
+import type { SqlDatabase } from '@/models/sql';
+
+// The shelf: the installed dictionaries, the active one and the one import job, as the screens see them.
+
+export type ImportJob = { name: string } & (
+    | { state: 'running'; progress: ImportProgress; cancelling: boolean }
+    | { state: 'imported'; dictionaryId: string; summary: ImportSummary }
+    | { state: 'failed'; failure: ImportFailure }
+);
+
+/** Replaced whole on each change; the parts that did not change keep their identity. */
+export type ShelfState = {
+    /** The sample, then the rest from oldest to newest. */
+    dictionaries: Dictionary[];
+    active: Dictionary;
+    /** The running import, or the last one's end until the next starts. */
+    job: ImportJob | null;
+};
+
+export type DictionaryRead<Value> = { kind: 'read'; value: Value } | { kind: 'unreadable' };
+
+export type Shelf = {
+    getState(): ShelfState;
+    subscribe(listener: () => void): () => void;
+    /** Runs `work` on the active dictionary. A missing or damaged file gives `unreadable`. */
+    readActive<Value>(work: (db: SqlDatabase) => Promise<Value>): Promise<DictionaryRead<Value>>;
+    /** Makes a ready dictionary the active one. Rejects if the choice can't be saved. */
+    activate(id: string): Promise<void>;
+    /** Deletes a ready or failed import. Rejects if that can't be saved. */
+    remove(id: string): Promise<void>;
+    /** Sets `job` at once and resolves when it has ended; never rejects. Ignored while a job runs. */
+    importFile(file: PickedFile, button: ImportFormat): Promise<void>;
+    cancelImport(): void;
+};
