@@ -12,4 +12,19 @@ const core = {
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 };
 
-module.exports = { projects: [core] };
+const phone = (platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    resolver: '<rootDir>/test/support/resolver.js',
+    setupFiles: [],
+    moduleNameMapper,
+    transformIgnorePatterns: [
+        `/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|${ES_MODULES})`,
+        '/node_modules/react-native-reanimated/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+        '/node_modules/react-native-css/dist/commonjs/',
+    ],
+});
+
+module.exports = { projects: [core, phone('ios'), phone('android')] };
