@@ -14,6 +14,9 @@ const FORM_CODES: [code: string, kind: FormKind][] = [
     ['0', 'lemma'],
 ];
 
+/** The codes whose value is an inflected form of the row's word. */
+export const INFLECTION_CODES = FORM_CODES.filter(([, kind]) => kind !== 'lemma').map(([code]) => code);
+
 /** The forms of a word. Malformed pairs, repeats and a lemma that is the word itself are left out. */
 export function parseForms(word: string, exchange: string | null): WordForm[] {
     const pairs = (exchange ?? '').split('/').map((pair) => pair.split(':').map((half) => half.trim()));

@@ -1,26 +1,65 @@
 // The two keys that stored words and queries are both matched by.
 
+const MAX_QUERY_CHARACTERS = 64;
+/** A paste is cut here before it is folded, so that its size costs nothing. */
+const MAX_INPUT_UNITS = 4096;
+
 const PLAIN_ASCII = /^[ -~]*$/;
-const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u0000-\u0008\u000e-\u001f\u007f]/gu;
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u0000-\u0008\u000e-\u001f\u007f-\u009f]/gu;
 const APOSTROPHES = /[\u2018\u2019\u201b\u02bc\u2032\u00b4]/g;
 const HYPHENS = /[\u2010-\u2013\u2212]/g;
+const ACCENTS = /[\u0300-\u036f]/g;
 const NOT_IN_KEY = /[^a-z0-9]+/g;
+const HAN = /[\u3007\u3400-\u9fff]|[\ud840-\ud8bf][\udc00-\udfff]/;
+
+/** Latin letters that Unicode does not split into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
 /** Folds compatibility forms, curly apostrophes and Unicode hyphens, and drops invisible characters. */
 export function fold(text: string): string {
     if (PLAIN_ASCII.test(text)) {
         return text;
     }
-    return text.replace(APOSTROPHES, "'").normalize('NFKC').replace(INVISIBLE, '').replace(HYPHENS, '-');
+    // Apostrophes go twice: NFKC turns ´ into a space and an accent, and ŉ into a curly apostrophe and n.
+    const composed = text.replace(INVISIBLE, '').replace(APOSTROPHES, "'").normalize('NFKC');
+    return composed.replace(APOSTROPHES, "'").replace(HYPHENS, '-');
+}
+
+/** Folded, trimmed and single-spaced, with its case kept. */
+export function tidy(text: string): string {
+    return fold(text).replace(/\s+/g, ' ').trim();
 }
 
 /** The form that exact matching compares: folded, trimmed, single-spaced and lowercase. */
 export function normalise(text: string): string {
-    return fold(text).replace(/\s+/g, ' ').trim().toLowerCase();
+    const lower = tidy(text).toLowerCase();
+    return PLAIN_ASCII.test(lower) ? lower : lower.normalize('NFC');
+}
+
+/** Folded and lowercase, without accents. */
+export function unaccent(text: string): string {
+    if (PLAIN_ASCII.test(text)) {
+        return text.toLowerCase();
+    }
+    const bare = fold(text).toLowerCase().normalize('NFD').replace(ACCENTS, '');
+    return bare.replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]);
 }
 
 /** The strip key: only a–z and 0–9, with accents dropped. The import calls it for every row. */
 export function stripKey(text: string): string {
-    const unaccented = PLAIN_ASCII.test(text) ? text : fold(text).normalize('NFD');
-    return unaccented.toLowerCase().replace(NOT_IN_KEY, '');
+    return unaccent(text).replace(NOT_IN_KEY, '');
+}
+
+/** What the user typed, tidied and cut to 64 characters. */
+export function readInput(input: string): string {
+    return Array.from(tidy(input.slice(0, MAX_INPUT_UNITS)))
+        .slice(0, MAX_QUERY_CHARACTERS)
+        .join('')
+        .trim();
+}
+
+/** Whether the text has a Chinese character. */
+export function hasChinese(text: string): boolean {
+    return HAN.test(text);
 }

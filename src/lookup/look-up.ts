@@ -1,45 +1,55 @@
-import type { Entry } from '@/models/entry';
 import type { LookupResult } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
-import { toEntryDetail } from './entry-detail';
-import { normalise, stripKey } from './keys';
-import { glossOf } from './senses';
+import { guess } from './guesses';
+import { hasChinese, normalise, readInput, stripKey, tidy } from './keys';
+import { findMatches, type Match } from './matches';
+import { openEntry } from './open-entry';
+import { findByKeyPrefix } from './prefixes';
+import { findByChinese } from './reverse';
+import { toList } from './rows';
 
-// The lookup order: exact match, equal strip key, then strip-key prefix.
+// The lookup order: an exact match, then an equal strip key, then a strip key that starts with the query's.
 
-const COLUMNS = 'word, sw, phonetic, definition, translation, pos, collins, oxford, tag, bnc, frq, exchange';
+const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-/** Looks up what the user typed. */
-export async function lookUp(db: SqlDatabase, input: string): Promise<LookupResult> {
-    const query = normalise(input).slice(0, 64).trim();
-    if (!/[\p{L}\p{N}]/u.test(query)) {
-        return { query, guesses: [], kind: 'invalid' };
+/** Shorter than this, the Latin letters of a Chinese query are part of a Chinese word: T恤, 卡拉OK. */
+const MIN_MIXED_KEY_LETTERS = 3;
+
+async function resolveMiss(db: SqlDatabase, query: string, key: string, sameKey: Match[]): Promise<LookupResult> {
+    const chinese = hasChinese(query);
+    const meanings = chinese ? await findByChinese(db, query) : [];
+    if (meanings.length > 0) {
+        return { query, guesses: [], kind: 'chinese', rows: meanings };
     }
-    return openHeadword(db, query);
+    if (key.length < (chinese ? MIN_MIXED_KEY_LETTERS : 1)) {
+        return { query, guesses: [], kind: 'none' };
+    }
+    const rows = toList(sameKey.length > 0 ? sameKey : await findByKeyPrefix(db, key));
+    const guesses = chinese ? [] : await guess(db, query, sameKey.length > 0);
+    return rows.length > 0 ? { query, guesses, kind: 'similar', rows } : { query, guesses, kind: 'none' };
 }
 
-/** Opens a stored headword, or looks it up if there is none. */
-export async function openHeadword(db: SqlDatabase, word: string): Promise<LookupResult> {
-    const query = normalise(word);
-    const [entry] = await db.all<Entry>(
-        `SELECT ${COLUMNS} FROM stardict WHERE word = ? COLLATE NOCASE ORDER BY word <> ? COLLATE BINARY`,
-        [word, word],
-    );
-    if (entry) {
-        return { query, guesses: [], kind: 'exact', entry: toEntryDetail(entry, [], []) };
-    }
+/** `spelling` breaks a tie between exact hits, byte for byte or else by its case. */
+async function resolve(db: SqlDatabase, spelling: string): Promise<LookupResult> {
+    const query = normalise(spelling);
     const key = stripKey(query);
-    for (const end of key ? [key, `${key}{`] : []) {
-        const found = await db.all<Entry>(
-            `SELECT word, translation FROM stardict WHERE sw COLLATE NOCASE BETWEEN ? AND ?
-             ORDER BY nullif(frq, 0) NULLS LAST, word COLLATE NOCASE LIMIT 20`,
-            [key, end],
-        );
-        if (found.length > 0) {
-            const rows = found.map((row) => ({ word: row.word, gloss: glossOf(row.translation) }));
-            return { query, guesses: [], kind: 'similar', rows };
-        }
+    const { exact, sameKey } = await findMatches(db, query, key);
+    const hit =
+        exact.find(({ word }) => word === spelling) ?? exact.find(({ word }) => tidy(word) === spelling) ?? exact[0];
+    if (hit) {
+        return openEntry(db, query, hit, [...sameKey, ...exact]);
     }
-    return { query, guesses: [], kind: 'none' };
+    return LETTER_OR_DIGIT.test(query) ? resolveMiss(db, query, key, sameKey) : { query, guesses: [], kind: 'invalid' };
+}
+
+/** Looks up what the user typed, cut to 64 characters. An exact hit takes at most three statements, a miss five. */
+export async function lookUp(db: SqlDatabase, input: string): Promise<LookupResult> {
+    const typed = readInput(input);
+    return LETTER_OR_DIGIT.test(typed) ? resolve(db, typed) : { query: normalise(typed), guesses: [], kind: 'invalid' };
+}
+
+/** Opens that very headword, however long and even with no letter in it. Without one, it takes the usual steps. */
+export function openHeadword(db: SqlDatabase, word: string): Promise<LookupResult> {
+    return resolve(db, word);
 }

@@ -1,22 +1,24 @@
-import type { Entry } from '@/models/entry';
 import type { Glossed } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
-import { normalise } from './keys';
-import { glossOf } from './senses';
+import { hasChinese, normalise, readInput, stripKey, tidy } from './keys';
+import { findByKeyPrefix, findByPrefix } from './prefixes';
+import { toList } from './rows';
 
 // Suggestions while the user types.
 
-/** Up to 20 headwords that start with the input. */
+/** Up to 20 headwords: the typed word, then frequent words that start with it, then the rest alphabetically. */
 export async function suggest(db: SqlDatabase, input: string): Promise<Glossed[]> {
-    const prefix = normalise(input);
+    const typed = readInput(input);
+    const prefix = normalise(typed);
     if (!prefix) {
         return [];
     }
-    const rows = await db.all<Entry>(
-        `SELECT word, translation FROM stardict WHERE word COLLATE NOCASE BETWEEN ? AND ?
-         ORDER BY word COLLATE NOCASE LIMIT 20`,
-        [prefix, `${prefix}\u{10ffff}`],
-    );
-    return rows.map((row) => ({ word: row.word, gloss: glossOf(row.translation) }));
+    const rows = await findByPrefix(db, prefix);
+    if (rows.length > 0) {
+        const same = rows.filter(({ key }) => key === prefix);
+        return toList([...same.filter(({ word }) => tidy(word) === typed), ...same, ...rows]);
+    }
+    const key = stripKey(prefix);
+    return key && !hasChinese(prefix) ? toList(await findByKeyPrefix(db, key)) : [];
 }

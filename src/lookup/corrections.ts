@@ -1,0 +1,81 @@
+import type { SqlDatabase } from '@/models/sql';
+
+import { type Candidate, rankCorrections } from './rank-corrections';
+import { RARE_RANK, TRANSLATED } from './rows';
+import { SKELETON_LETTERS, skeletonsOf } from './skeleton';
+import { slipsOf } from './slips';
+
+// Corrected spellings: SQL gathers the candidates in one statement, and rankCorrections orders them.
+
+/** The work grows with the length, and a longer run of letters is no attempt at a word. */
+const MAX_KEY_LETTERS = 32;
+const MAX_SOUND_ALIKES = 200;
+/** "Much commoner" is at least this many times as frequent. */
+const COMMONER_BY = 4;
+
+/** Headwords one slip away anywhere in the dictionary, then core words that sound the same or nearly. */
+const CANDIDATES = `
+    SELECT json_group_array(json_array(word, sw, rarity)) AS candidates FROM (
+        SELECT entry.word, entry.sw, core.rarity
+        FROM json_each(?) slip
+            CROSS JOIN stardict entry ON entry.sw = slip.value COLLATE NOCASE
+            LEFT JOIN dict_words core ON core.sw = entry.sw AND core.word = entry.word
+        WHERE core.rarity IS NOT NULL OR ${TRANSLATED}
+        UNION ALL
+        SELECT * FROM (
+            SELECT word, sw, rarity
+            FROM (SELECT ? AS typed) input, json_each(?) sound
+                CROSS JOIN dict_sounds ON skeleton = sound.value
+                    AND size BETWEEN length(typed) - iif(sound.key, 2, 3) AND length(typed) + iif(sound.key, 2, 4)
+            ORDER BY (rarity + 2000) * iif(sound.key, 20, 1) * (1 + abs(size - length(typed)))
+                * iif(unicode(sw) = unicode(typed), 1, 20)
+            LIMIT ${MAX_SOUND_ALIKES}))`;
+
+const COMMONER = `
+    SELECT word, sw, rarity FROM json_each(?) slip CROSS JOIN dict_words ON sw = slip.value WHERE rarity <= ?`;
+
+function isCorrectable(key: string): boolean {
+    return key.length <= MAX_KEY_LETTERS && /[a-z].*[a-z]/.test(key);
+}
+
+function slipsAround(key: string): string[] {
+    return isCorrectable(key) ? [key, ...slipsOf(key)] : [];
+}
+
+/** The headwords that either key may be a misspelling of, with repeats. Only the word's is matched by sound. */
+export async function findCandidates(db: SqlDatabase, wordKey: string, phraseKey = ''): Promise<Candidate[]> {
+    const slips = [...slipsAround(wordKey), ...slipsAround(phraseKey)];
+    if (slips.length === 0) {
+        return [];
+    }
+    const [skeleton] = skeletonsOf([wordKey]);
+    const sounds = isCorrectable(wordKey) ? new Set([skeleton, ...slipsOf(skeleton, SKELETON_LETTERS)]) : [];
+    const params = [JSON.stringify(slips), wordKey, JSON.stringify([...sounds])];
+    const [{ candidates }] = await db.all<{ candidates: string }>(CANDIDATES, params);
+    return JSON.parse(candidates) as Candidate[];
+}
+
+/** Corrections, likeliest first, of a word's strip key and of the whole phrase's. Either key may be empty. */
+export async function correct(
+    db: SqlDatabase,
+    wordKey: string,
+    phraseKey = '',
+): Promise<{ words: string[]; phrases: string[] }> {
+    const candidates = await findCandidates(db, wordKey, phraseKey);
+    const phraseSlips = new Set(slipsAround(phraseKey));
+    const phrases = candidates.filter(([, key]) => phraseSlips.has(key));
+    return { words: wordKey ? rankCorrections(wordKey, candidates) : [], phrases: rankCorrections(phraseKey, phrases) };
+}
+
+/** The much commoner words that are one slip from a rare headword, likeliest first. */
+export async function findCommoner(db: SqlDatabase, key: string, corpusRank: number | null): Promise<string[]> {
+    if (!isCorrectable(key)) {
+        return [];
+    }
+    const rows = await db.all<{ word: string; sw: string; rarity: number }>(COMMONER, [
+        JSON.stringify(slipsOf(key)),
+        Math.min((corpusRank ?? Infinity) / COMMONER_BY, RARE_RANK),
+    ]);
+    const candidates = rows.map(({ word, sw, rarity }): Candidate => [word, sw, rarity]);
+    return rows.length > 0 ? rankCorrections(key, candidates) : [];
+}
