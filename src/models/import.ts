@@ -31,6 +31,7 @@ export type ImportFailure =
               | 'unreadable'
               | 'incompatible'
               | 'notUtf8'
+              | 'databaseNotUtf8'
               | 'noHeader'
               | 'noEntries'
               | 'damaged'

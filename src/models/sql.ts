@@ -11,3 +11,6 @@ export type SqlDatabase = {
     all<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
     close(): Promise<void>;
 };
+
+/** What SQLite adds to a database's name for the files that it keeps beside it. */
+export const COMPANION_SUFFIXES = ['-journal', '-wal', '-shm'];

@@ -1,0 +1,137 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
+import { ImportError } from '@/importing/import-error';
+
+// A streaming CSV parser. It works a line at a time with `split` and `indexOf`, which run as native
+// code on Hermes, where a loop over characters or a regular expression is several times slower.
+
+export const MAX_ROW_BYTES = 1024 * 1024;
+
+/** A UTF-16 unit is at most three bytes of UTF-8, so a shorter row needs no measuring. */
+const ALWAYS_FITS_CHARS = MAX_ROW_BYTES / 3;
+
+export type CsvParser = {
+    /** Takes the next stretch of text, cut anywhere. */
+    push(text: string): void;
+    /** Takes the end of the file. */
+    end(): void;
+    /** The line on which the unfinished row starts. */
+    line(): number;
+};
+
+/** Makes a parser that gives each row, blank ones too, with the line on which it starts. */
+export function createCsvParser(separator: string, onRow: (cells: string[], line: number) => void): CsvParser {
+    let partialLine = '';
+    let endedOnCr = false;
+    let nextLine = 1;
+    let rowLine = 1;
+    // Of a row whose quoted cell runs on past a line's end: its cells, that cell and its lines so far.
+    let cells: string[] = [];
+    let openCell: string | null = null;
+    let rowText = '';
+
+    function checkSize(text: string): void {
+        if (text.length > ALWAYS_FITS_CHARS && utf8fromStringLoose(text).length > MAX_ROW_BYTES) {
+            throw new ImportError({ reason: 'rowTooLong', line: rowLine });
+        }
+    }
+
+    /** Reads a quoted cell from `from`, and gives the index where it ends, or -1 if it runs on. */
+    function takeQuoted(line: string, from: number): number {
+        let close = line.indexOf('"', from);
+        let doubled = false;
+        while (close !== -1 && line[close + 1] === '"') {
+            doubled = true;
+            close = line.indexOf('"', close + 2);
+        }
+        const inner = close === -1 ? line.slice(from) : line.slice(from, close);
+        const text = (openCell ?? '') + (doubled ? inner.split('""').join('"') : inner);
+        if (close === -1) {
+            openCell = text + '\n';
+            return -1;
+        }
+        const next = line.indexOf(separator, close + 1);
+        const end = next === -1 ? line.length : next;
+        if (end === close + 1 || line.slice(close + 1, end).trim() === '') {
+            cells.push(text);
+        } else if (openCell === null) {
+            // Text goes on after the quote, as in `"OK" 的缩写`: the quotes are part of it.
+            cells.push(line.slice(from - 1, end));
+        } else {
+            // This quote opens a later row's cell. Reading on would swallow the rows between.
+            throw new ImportError({ reason: 'unclosedQuote', line: rowLine });
+        }
+        openCell = null;
+        return end;
+    }
+
+    /** Adds a line's cells to the row, and tells whether the row is complete. */
+    function takeCells(line: string): boolean {
+        let start = 0;
+        let quote = -1;
+        if (openCell !== null) {
+            start = takeQuoted(line, 0) + 1;
+        }
+        while (openCell === null && start <= line.length) {
+            quote = line.indexOf('"', Math.max(start, quote + 1));
+            const plain = line.slice(start, quote === -1 ? line.length : quote).split(separator);
+            const before = quote === -1 ? '' : (plain.pop() as string);
+            cells = cells.length === 0 ? plain : cells.concat(plain);
+            if (quote === -1) {
+                break;
+            }
+            if (before === '' || before.trim() === '') {
+                start = takeQuoted(line, quote + 1) + 1;
+                continue;
+            }
+            // A quote inside a cell, as in `5" disk`, is plain text.
+            const next = line.indexOf(separator, quote);
+            const end = next === -1 ? line.length : next;
+            cells.push(before + line.slice(quote, end));
+            start = end + 1;
+        }
+        return openCell === null;
+    }
+
+    function takeLine(line: string): void {
+        nextLine++;
+        if (openCell === null && line.length <= ALWAYS_FITS_CHARS && line.indexOf('"') === -1) {
+            onRow(line.split(separator), rowLine);
+        } else if (takeCells(line)) {
+            checkSize(rowText + line);
+            onRow(cells, rowLine);
+            cells = [];
+            rowText = '';
+        } else {
+            rowText += line + '\n';
+            return;
+        }
+        rowLine = nextLine;
+    }
+
+    return {
+        push(text) {
+            if (text === '') {
+                return;
+            }
+            const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
+            endedOnCr = text[text.length - 1] === '\r';
+            const lines = fresh.replace(/\r\n?/g, '\n').split('\n');
+            lines[0] = partialLine + lines[0];
+            partialLine = lines.pop() as string;
+            for (let index = 0; index < lines.length; index++) {
+                takeLine(lines[index]);
+            }
+            checkSize(rowText + partialLine);
+        },
+        end() {
+            if (partialLine !== '') {
+                takeLine(partialLine);
+            }
+            if (openCell !== null) {
+                throw new ImportError({ reason: 'unclosedQuote', line: rowLine });
+            }
+        },
+        line: () => rowLine,
+    };
+}

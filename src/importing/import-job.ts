@@ -1,0 +1,78 @@
+import { buildDictionary } from '@/importing/build-dictionary';
+import { refuseUnreadable, type ByteStream } from '@/importing/byte-stream';
+import { failureOf } from '@/importing/import-error';
+import { measureRoom } from '@/importing/room';
+import { openSource, type Source } from '@/importing/source';
+import { createTracker, type ImportWatcher, type Tracker } from '@/importing/tracker';
+import type { ByteReader, DictionaryFolder, PickedFile } from '@/models/files';
+import type { ImportFailure, ImportFormat, ImportOutcome, ImportSummary } from '@/models/import';
+
+// The one import job, for CSV, SQLite and zip, in the app and in the dict command.
+
+export type ImportRequest = ImportWatcher & {
+    file: PickedFile;
+    /** Which kind of file the user meant to pick. */
+    button: ImportFormat;
+    folder: DictionaryFolder;
+    /** The file to write. It is removed again unless the import succeeds. */
+    fileName: string;
+    /** Called when the file has passed its checks, before anything is written. */
+    onStart?(format: ImportFormat): Promise<void>;
+    /** Makes the finished file the user's, in one step. */
+    publish?(summary: ImportSummary): Promise<void>;
+};
+
+/** What damage inside a zip can look like, before its checksum is reached. */
+const GARBLED: ImportFailure['reason'][] = ['notUtf8', 'damagedRow', 'unclosedQuote'];
+
+/** The source's bytes, with each piece counted against the limits and reported. */
+function metered({ bytes, size, format }: Source, checkRoom: (size: number) => void, tracker: Tracker): ByteStream {
+    const stage = format === 'csv' ? 'reading' : 'copying';
+    let done = 0;
+    return async () => {
+        const piece = await bytes();
+        done += piece?.length ?? 0;
+        checkRoom(done);
+        tracker.step({ stage, bytes: done, totalBytes: size, fraction: size ? done / size : null });
+        return piece;
+    };
+}
+
+async function importFrom(reader: ByteReader, request: ImportRequest): Promise<ImportSummary> {
+    const tracker = createTracker(request);
+    const source = await openSource(reader, request.file.size, request.button);
+    const checkRoom = await measureRoom(request.folder, source.format);
+    checkRoom(source.size ?? 0);
+    tracker.step({ totalBytes: source.size });
+    await request.onStart?.(source.format);
+
+    const bytes = metered(source, checkRoom, tracker);
+    const entries = await buildDictionary(source, bytes, request, tracker).catch(async (error: unknown) => {
+        const suspectsZip = source.zipped && GARBLED.includes(failureOf(error).reason);
+        while (suspectsZip && (await bytes())) {
+            // Reading on to the checksum tells a damaged zip from a bad CSV in a sound one.
+        }
+        throw error;
+    });
+    tracker.step({});
+    const summary = { format: source.format, entries, skipped: tracker.skipped() };
+    await request.publish?.(summary);
+    return summary;
+}
+
+/** Checks the file and the free space, then streams, indexes, verifies and publishes. Never rejects. */
+export async function runImport(request: ImportRequest): Promise<ImportOutcome> {
+    const { file, folder, fileName } = request;
+    let reader: ByteReader | undefined;
+    try {
+        reader = await file.open().catch(refuseUnreadable);
+        return { kind: 'imported', summary: await importFrom(reader, request) };
+    } catch (error) {
+        // Clean-up that fails must not hide the outcome. The app tries again at its next launch.
+        await folder.remove(fileName).catch(() => {});
+        return { kind: 'failed', failure: failureOf(error) };
+    } finally {
+        await reader?.close().catch(() => {});
+        await file.release().catch(() => {});
+    }
+}

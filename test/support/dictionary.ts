@@ -1,0 +1,54 @@
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { runImport } from '@/importing/import-job';
+import { NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
+
+import { fileAt, folderAt } from '../../scripts/node/files';
+import { openSqlite } from '../../scripts/node/sqlite';
+import { scratchFolder } from './scratch';
+
+// Dictionaries for tests, made from real files by the real importer.
+
+const COLUMNS = ['word', ...TEXT_COLUMNS, ...NUMBER_COLUMNS];
+
+/** The rows as a CSV in ECDICT's format. */
+export function csvOf(rows) {
+    const cell = (value) =>
+        `"${String(value ?? '')
+            .replace(/\\/g, '\\\\')
+            .replace(/\n/g, '\\n')
+            .replace(/"/g, '""')}"`;
+    return [COLUMNS, ...rows.map((row) => COLUMNS.map((name) => cell(row[name])))].join('\n') + '\n';
+}
+
+/** A file on disk with this content, as the picker would give it. */
+export function fileOf(content, name = 'words.csv') {
+    const path = join(scratchFolder(), name);
+    writeFileSync(path, content);
+    return fileAt(path);
+}
+
+/** Imports the content into a new folder. `change` may replace parts of the request. */
+export async function importContent(content, change = (request) => ({})) {
+    const path = scratchFolder();
+    const request = {
+        file: await fileOf(content),
+        button: 'csv',
+        folder: folderAt(path, openSqlite),
+        fileName: 'out.db',
+        onProgress() {},
+        isCancelled: () => false,
+    };
+    const outcome = await runImport({ ...request, ...change(request) });
+    return { outcome, files: readdirSync(path), path: join(path, 'out.db') };
+}
+
+/** An open dictionary of these rows, each a part of an `Entry`. */
+export async function dictionaryOf(rows) {
+    const { outcome, path } = await importContent(csvOf(rows));
+    if (outcome.kind === 'failed') {
+        throw new Error(JSON.stringify(outcome.failure));
+    }
+    return openSqlite(path, { readonly: true });
+}
