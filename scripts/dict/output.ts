@@ -1,0 +1,64 @@
+import type { EntryDetail, Glossed, LookupResult, Sense } from '@/models/lookup';
+
+// How the dict command prints a lookup: as fields for a program, or as text for a person.
+
+export type LookupFields = { kind: LookupResult['kind']; words: string[]; guesses: string[]; bases: string[] };
+
+const HEADINGS: Record<Exclude<LookupResult['kind'], 'exact'>, string> = {
+    similar: 'Similar words',
+    chinese: 'English words',
+    none: 'No matching word',
+    invalid: 'Enter a word',
+};
+
+const wordsOf = (rows: Glossed[]): string[] => rows.map(({ word }) => word);
+const spaced = (name: string): string => name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
+const labelled = (label: string, items: string[]): string[] =>
+    items.length > 0 ? [`${label}: ${items.join(', ')}`] : [];
+
+/** The result as the fields of a JSON line. */
+export function lookupFields(result: LookupResult): LookupFields {
+    const { kind, guesses } = result;
+    if (result.kind === 'exact') {
+        const { word, spellings, bases } = result.entry;
+        return { kind, words: [word, ...wordsOf(spellings)], guesses, bases: wordsOf(bases) };
+    }
+    return { kind, words: 'rows' in result ? wordsOf(result.rows) : [], guesses, bases: [] };
+}
+
+/** One line a word, with the glosses lined up. */
+export function rowsText(rows: Glossed[]): string[] {
+    const width = Math.max(...rows.map(({ word }) => word.length));
+    return rows.map(({ word, gloss }) => `  ${word.padEnd(width)}  ${gloss}`);
+}
+
+function senseText({ part, field, text }: Sense): string {
+    return `  ${part ? `(${spaced(part)}) ` : ''}${field ? `[${field}] ` : ''}${text}`;
+}
+
+function entryText(entry: EntryDetail): string[] {
+    const marks = [entry.phonetic && `/${entry.phonetic}/`, '★'.repeat(entry.stars), entry.oxford && 'Oxford core'];
+    return [
+        [entry.word, ...marks, entry.tags.join(' ')].filter(Boolean).join('  '),
+        ...labelled('Form of', wordsOf(entry.bases)),
+        ...labelled(
+            'Used as',
+            entry.shares.map(({ part, label, percent }) => `${spaced(part ?? label)} ${percent}%`),
+        ),
+        ...[...entry.chinese, ...entry.english].map(senseText),
+        ...labelled(
+            'Forms',
+            entry.forms.map(({ kind, word }) => `${word} (${spaced(kind)})`),
+        ),
+        ...labelled('Other spellings', wordsOf(entry.spellings)),
+    ];
+}
+
+/** The result as a person reads it. */
+export function lookupText(result: LookupResult): string {
+    const body =
+        result.kind === 'exact'
+            ? entryText(result.entry)
+            : [HEADINGS[result.kind], ...rowsText('rows' in result ? result.rows : [])];
+    return [...labelled('Did you mean', result.guesses), ...body].join('\n');
+}

@@ -1,0 +1,52 @@
+import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
+
+import type { SqlDatabase, SqlValue } from '@/models/sql';
+
+import { openSqlite } from './sqlite';
+
+// SqlDatabase on a thread of its own, as on a phone, so that parsing overlaps inserting.
+// The worker runs this same file.
+
+type Call = { id: number; method: keyof SqlDatabase; sql: string; params?: SqlValue[] };
+type Reply = { id: number; value?: unknown; error?: string };
+
+/** Opens a database file in a new worker, which ends when the database is closed. */
+export function openSqliteInWorker(path: string): SqlDatabase {
+    const worker = new Worker(__filename, { workerData: path, resourceLimits: { maxYoungGenerationSizeMb: 4 } });
+    const waiting = new Map<number, (reply: Reply) => void>();
+    let lastId = 0;
+    let crash: string | undefined;
+    worker.on('message', (reply: Reply) => waiting.get(reply.id)?.(reply));
+    worker.on('error', ({ message }) => {
+        crash = message;
+        waiting.forEach((settle, id) => settle({ id, error: crash }));
+    });
+
+    async function call<Value>(method: Call['method'], sql = '', params?: SqlValue[]): Promise<Value> {
+        const id = ++lastId;
+        worker.postMessage({ id, method, sql, params } satisfies Call);
+        const reply = crash ? { id, error: crash } : await new Promise<Reply>((settle) => waiting.set(id, settle));
+        waiting.delete(id);
+        if (reply.error !== undefined) {
+            throw new Error(reply.error);
+        }
+        return reply.value as Value;
+    }
+
+    return {
+        exec: (sql) => call('exec', sql),
+        run: (sql, params) => call('run', sql, params),
+        all: (sql, params) => call('all', sql, params),
+        close: () => call<void>('close').finally(() => worker.terminate()),
+    };
+}
+
+if (!isMainThread && require.main === module) {
+    const db = openSqlite(workerData);
+    parentPort?.on('message', ({ id, method, sql, params }: Call) => {
+        db[method](sql, params).then(
+            (value) => parentPort?.postMessage({ id, value } satisfies Reply),
+            ({ message }: Error) => parentPort?.postMessage({ id, error: message } satisfies Reply),
+        );
+    });
+}
