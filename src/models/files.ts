@@ -42,8 +42,9 @@ export type DictionaryFolder = {
 
 /** The sample dictionary that ships inside the app. */
 export type BundledSample = {
-    /** Changes whenever the sample's content does. */
-    hash: string;
+    /** Holds a hash of its content, so that a new sample is a new file. */
+    fileName: string;
+    entryCount: number;
     /** Copies it into the dictionaries folder. */
-    copyTo(name: string): Promise<void>;
+    install(): Promise<void>;
 };

@@ -13,7 +13,7 @@ export type ImportJob = { name: string } & (
 
 /** Replaced whole on each change; the parts that did not change keep their identity. */
 export type ShelfState = {
-    /** The sample, then the rest from oldest to newest. */
+    /** The sample, then the ready and failed imports from oldest to newest. A running one is only in `job`. */
     dictionaries: Dictionary[];
     active: Dictionary;
     /** The running import, or the last one's end until the next starts. */
