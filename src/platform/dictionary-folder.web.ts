@@ -1,0 +1,56 @@
+import type { Asset } from 'expo-asset';
+import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { DictionaryFolder } from '@/models/files';
+import type { SqlDatabase } from '@/models/sql';
+import { wrapDatabase } from '@/platform/expo-sql';
+
+// The databases in a browser. expo-sqlite has six file slots there: the app database, its journal, the
+// sample and three imports. It can't write a file as bytes, so a picked database passes through memory.
+
+/** Opens the app's own database. Call it before any other. */
+export async function openAppDatabase(): Promise<SqlDatabase> {
+    return wrapDatabase(await openDatabaseAsync('app.db'));
+}
+
+async function storeBytes(name: string, content: Blob | Response): Promise<void> {
+    const sourceDatabase = await deserializeDatabaseAsync(new Uint8Array(await content.arrayBuffer()), {
+        useNewConnection: true,
+    });
+    try {
+        const destDatabase = await openDatabaseAsync(name);
+        await destDatabase
+            .execAsync('PRAGMA journal_mode = OFF')
+            .then(() => backupDatabaseAsync({ sourceDatabase, destDatabase }))
+            .finally(() => destDatabase.closeAsync());
+    } finally {
+        await sourceDatabase.closeAsync();
+    }
+}
+
+export const dictionaryFolder: DictionaryFolder = {
+    limits: { databaseBytes: 400e6, importedDictionaries: 3 },
+    async openDatabase(name) {
+        const db = wrapDatabase(await openDatabaseAsync(name));
+        await db.exec('PRAGMA temp_store = MEMORY');
+        return db;
+    },
+    async createFile(name) {
+        const pieces: BlobPart[] = [];
+        return {
+            write: async (bytes) => void pieces.push(bytes as BlobPart),
+            finish: () => storeBytes(name, new Blob(pieces.splice(0))),
+            abandon: async () => void pieces.splice(0),
+        };
+    },
+    remove: (name) => deleteDatabaseAsync(name),
+    async freeBytes() {
+        const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+        return quota - usage;
+    },
+};
+
+/** Copies a bundled database into the folder. */
+export async function copyAsset(asset: Asset, name: string): Promise<void> {
+    await storeBytes(name, await fetch(asset.uri));
+}
