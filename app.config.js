@@ -1,0 +1,79 @@
+const { version } = require('./package.json');
+
+// BUILD_VARIANT gives each kind of build its own name and id, so that all three fit on one phone.
+const VARIANTS = {
+    development: { idSuffix: '.dev', en: 'Handy Dictionary (Dev)', zh: '手边词典（开发版）' },
+    preview: { idSuffix: '.preview', en: 'Handy Dictionary (Preview)', zh: '手边词典（预览版）' },
+    production: { idSuffix: '', en: 'Handy Dictionary', zh: '手边词典' },
+};
+
+const BRAND_BLUE = '#208aef';
+const MARK = './assets/icons/mark.png';
+
+// What Expo's template and the libraries would add. A test holds this list against their manifests.
+const BLOCKED_PERMISSIONS = [
+    'ACCESS_WIFI_STATE',
+    'READ_EXTERNAL_STORAGE',
+    'SYSTEM_ALERT_WINDOW',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+];
+
+const permission = (name) => `android.permission.${name}`;
+
+/** The build-time settings, which the app reads through expo-constants. */
+function buildSettings(variantName) {
+    const { AI_ENDPOINT: aiEndpoint = '', AI_MODEL: aiModel = '', SUPPORT_EMAIL: supportEmail = '' } = process.env;
+    if (aiEndpoint) {
+        const schemes = variantName === 'development' ? ['https:', 'http:'] : ['https:'];
+        const url = URL.canParse(aiEndpoint) ? new URL(aiEndpoint) : null;
+        if (!schemes.includes(url?.protocol)) {
+            throw new Error('AI_ENDPOINT must be an HTTPS URL. Only BUILD_VARIANT=development takes HTTP.');
+        }
+        if (url.username || url.password) {
+            throw new Error('AI_ENDPOINT must hold no password: anyone can read it out of the app.');
+        }
+        if (!aiModel) {
+            throw new Error('AI_ENDPOINT is set, so AI_MODEL must name the model too.');
+        }
+    }
+    return { aiEndpoint, aiModel, supportEmail };
+}
+
+module.exports = () => {
+    const variantName = process.env.BUILD_VARIANT || 'production';
+    if (!Object.hasOwn(VARIANTS, variantName)) {
+        throw new Error(`BUILD_VARIANT must be one of: ${Object.keys(VARIANTS).join(', ')}.`);
+    }
+    const variant = VARIANTS[variantName];
+    const id = `app.handydictionary${variant.idSuffix}`;
+    const named = (name) => ({ ios: { CFBundleDisplayName: name }, android: { app_name: name } });
+
+    return {
+        name: variant.en,
+        slug: 'handy-dictionary',
+        version,
+        orientation: 'portrait',
+        userInterfaceStyle: 'automatic',
+        icon: './assets/icons/icon.png',
+        locales: { en: named(variant.en), zh: named(variant.zh) },
+        ios: {
+            bundleIdentifier: id,
+            infoPlist: { CFBundleAllowMixedLocalizations: true, ITSAppUsesNonExemptEncryption: false },
+        },
+        android: {
+            package: id,
+            adaptiveIcon: { backgroundColor: BRAND_BLUE, foregroundImage: MARK, monochromeImage: MARK },
+            allowBackup: false,
+            permissions: ['INTERNET', 'ACCESS_NETWORK_STATE'].map(permission),
+            blockedPermissions: BLOCKED_PERMISSIONS.map(permission),
+        },
+        web: { output: 'single', favicon: './assets/icons/favicon.png' },
+        plugins: [
+            ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: BRAND_BLUE }],
+            './plugins/with-no-backup',
+        ],
+        experiments: { reactCompiler: true },
+        extra: buildSettings(variantName),
+    };
+};
