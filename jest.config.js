@@ -17,7 +17,7 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     resolver: '<rootDir>/test/support/resolver.js',
-    setupFiles: [],
+    setupFiles: ['<rootDir>/test/support/native-modules.ts'],
     moduleNameMapper,
     transformIgnorePatterns: [
         `/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|${ES_MODULES})`,

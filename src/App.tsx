@@ -1,0 +1,125 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import type { i18n } from 'i18next';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { I18nextProvider, useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createHttpNoteService } from '@/ai/http-note-service';
+import Breakdown from '@/components/Breakdown';
+import ErrorBoundary from '@/components/ErrorBoundary';
+import { HistoryProvider } from '@/context/history-context';
+import { NoticeProvider } from '@/context/notice-context';
+import { PreferencesProvider } from '@/context/preferences-context';
+import { ServicesContext, type Services } from '@/context/services-context';
+import { useStartUp } from '@/hooks/use-start-up';
+import { createTranslator, deviceLanguage } from '@/i18n/i18n';
+import { openShelf } from '@/importing/shelf';
+import { buildSettings } from '@/platform/build-settings';
+import { openDeviceStorage } from '@/platform/device-storage';
+import { watchOffline } from '@/platform/network';
+import { declareLanguage } from '@/platform/page-language';
+import { pickFile } from '@/platform/pick-file';
+import AppStack from '@/screens/AppStack';
+import { loadHistory, type HistoryItem } from '@/storage/history-storage';
+import { loadSettings } from '@/storage/settings-storage';
+import { loadFonts } from '@/styles/fonts';
+
+// Providers and wiring: the only file that knows the platform's adapters.
+
+type Session = { services: Services; queryClient: QueryClient; history: HistoryItem[]; aiEnabled: boolean };
+
+/** Notes are cached in SQLite and retried by their service, and react-query must not wait for a network. */
+const QUERY_OPTIONS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
+
+void SplashScreen.preventAutoHideAsync();
+
+async function openSession(translator: i18n): Promise<Session> {
+    const [storage] = await Promise.all([openDeviceStorage(), loadFonts()]);
+    const { appDb, store, folder } = storage;
+    const [shelf, history, settings] = await Promise.all([openShelf(storage), loadHistory(store), loadSettings(store)]);
+    await translator.changeLanguage(settings.uiLanguage ?? deviceLanguage());
+
+    const { aiEndpoint: endpoint, aiModel: model, supportEmail, version } = buildSettings;
+    const noteService = endpoint ? createHttpNoteService({ endpoint, model }) : null;
+    return {
+        services: {
+            shelf,
+            appDb,
+            store,
+            limits: folder.limits,
+            noteService,
+            supportEmail,
+            version,
+            pickFile,
+            watchOffline,
+        },
+        queryClient: new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }),
+        history,
+        aiEnabled: settings.aiEnabled,
+    };
+}
+
+function Launch({ translator }: { translator: i18n }): ReactNode {
+    const {
+        t,
+        i18n: { language },
+    } = useTranslation();
+    useEffect(() => declareLanguage(language), [language]);
+    const [startUp, retry] = useStartUp(useCallback(() => openSession(translator), [translator]));
+
+    useEffect(() => {
+        if (startUp.state !== 'starting') {
+            SplashScreen.hide();
+        }
+    }, [startUp.state]);
+
+    if (startUp.state === 'starting') {
+        return null;
+    }
+    if (startUp.state === 'failed') {
+        const help = t(Platform.OS === 'web' ? 'app.notStartedHelpWeb' : 'app.notStartedHelp');
+        return <Breakdown title={t('app.notStarted')} help={help} error={startUp.error} onRetry={retry} />;
+    }
+    const { services, queryClient, history, aiEnabled } = startUp.value;
+    return (
+        <ServicesContext value={services}>
+            <QueryClientProvider client={queryClient}>
+                <NoticeProvider>
+                    <PreferencesProvider storedAi={aiEnabled}>
+                        <HistoryProvider stored={history}>
+                            <ErrorBoundary>
+                                <AppStack />
+                            </ErrorBoundary>
+                        </HistoryProvider>
+                    </PreferencesProvider>
+                </NoticeProvider>
+            </QueryClientProvider>
+        </ServicesContext>
+    );
+}
+
+/** The app. */
+export default function App(): ReactNode {
+    const [translator] = useState(() => createTranslator(deviceLanguage()));
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                {/* Preloading the keyboard on iOS would take the focus from the search box. */}
+                <KeyboardProvider preload={false}>
+                    <I18nextProvider i18n={translator}>
+                        <ActionSheetProvider>
+                            <Launch translator={translator} />
+                        </ActionSheetProvider>
+                    </I18nextProvider>
+                </KeyboardProvider>
+            </SafeAreaProvider>
+            <StatusBar style="auto" />
+        </GestureHandlerRootView>
+    );
+}

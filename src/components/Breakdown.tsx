@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from './ui/Button';
+import Message from './ui/Message';
+import Page from './ui/Page';
+
+// A whole screen for an error that stopped the app.
+
+type Props = { title: string; help: string; error: unknown; onRetry(): void };
+
+/** What went wrong, a retry, and the error's own words to quote in feedback. */
+export default function Breakdown({ title, help, error, onRetry }: Props): ReactNode {
+    const { t } = useTranslation();
+    const { top } = useSafeAreaInsets();
+    return (
+        <View className="flex-1 bg-canvas pt-16" style={{ marginTop: top }}>
+            <Page>
+                <Message icon="error-outline" tone="danger" title={title} help={help} />
+                <Button variant="filled" label={t('app.retry')} onPress={onRetry} />
+                <Text selectable className="text-center text-caption text-ink-quiet">
+                    {String(error)}
+                </Text>
+            </Page>
+        </View>
+    );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, Text } from 'react-native';
+
+import { summaryOf } from '@/i18n/dictionary-text';
+import type { Dictionary } from '@/models/dictionary';
+
+import Icon from './ui/Icon';
+
+// The line under the search box that names the active dictionary.
+
+/** The active dictionary and its entry count, as a way to Dictionaries. */
+export default function DictionaryLabel({ active, onPress }: { active: Dictionary; onPress(): void }): ReactNode {
+    const { t } = useTranslation();
+    const summary = summaryOf(active, t);
+    return (
+        <Pressable
+            role="button"
+            aria-label={summary}
+            accessibilityHint={t('search.labelHint')}
+            onPress={onPress}
+            className="min-h-11 flex-row items-center gap-1.5 px-5 py-1 active:opacity-60"
+        >
+            <Icon name="menu-book" size={16} />
+            <Text testID="dictionary-label" className="shrink text-caption text-ink-quiet">
+                {summary}
+            </Text>
+            <Icon name="chevron-right" size={18} />
+        </Pressable>
+    );
+}

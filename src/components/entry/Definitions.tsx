@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import Card from '@/components/ui/Card';
+import Section from '@/components/ui/Section';
+import type { PartOfSpeech, Sense } from '@/models/lookup';
+import { colourOfPart } from '@/styles/part-colours';
+
+// A block of definitions: one sense a line, under the name of its part of speech.
+
+type Run = { part: PartOfSpeech | null; senses: Sense[] };
+
+const LANGUAGES = {
+    chinese: { tag: 'zh-Hans', text: 'text-title text-ink' },
+    english: { tag: 'en', text: 'text-body text-ink-soft' },
+};
+
+/** Gathers neighbouring senses of one part, keeping the dictionary's order. */
+function runsOf(senses: Sense[]): Run[] {
+    const runs: Run[] = [];
+    for (const sense of senses) {
+        if (runs.at(-1)?.part !== sense.part) {
+            runs.push({ part: sense.part, senses: [] });
+        }
+        runs[runs.length - 1].senses.push(sense);
+    }
+    return runs;
+}
+
+type Props = { language: keyof typeof LANGUAGES; senses: Sense[] };
+
+/** The Chinese or the English definitions; nothing where there are none. */
+export default function Definitions({ language, senses }: Props): ReactNode {
+    const { t } = useTranslation();
+    if (senses.length === 0) {
+        return null;
+    }
+    const { tag, text: look } = LANGUAGES[language];
+    return (
+        <Section title={t(`entry.${language}`)}>
+            <Card>
+                {runsOf(senses).map(({ part, senses: run }, runIndex) => (
+                    <View key={runIndex} className="gap-1">
+                        {part ? (
+                            <Text className={`text-caption font-semibold ${colourOfPart(part)}`}>
+                                {t(`entry.part.${part}`)}
+                            </Text>
+                        ) : null}
+                        {run.map(({ field, text }, index) => (
+                            <View key={index} className="flex-row gap-2">
+                                {part && run.length > 1 ? (
+                                    <Text className="min-w-3 text-body text-ink-quiet">{index + 1}</Text>
+                                ) : null}
+                                <Text selectable lang={tag} accessibilityLanguage={tag} className={`flex-1 ${look}`}>
+                                    {field ? <Text className="text-ink-quiet">{`[${field}] `}</Text> : null}
+                                    {text}
+                                </Text>
+                            </View>
+                        ))}
+                    </View>
+                ))}
+            </Card>
+        </Section>
+    );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import GlossedRows from '@/components/GlossedRows';
+import Section from '@/components/ui/Section';
+import type { Glossed } from '@/models/lookup';
+
+// Other headwords that an entry points to: its base words, or its other spellings.
+
+type Props = { title: string; rows: Glossed[]; onOpen(word: string): void };
+
+/** A section of related headwords; nothing where there are none. */
+export default function RelatedWords({ title, rows, onOpen }: Props): ReactNode {
+    if (rows.length === 0) {
+        return null;
+    }
+    return (
+        <Section title={title}>
+            <GlossedRows rows={rows} onOpen={onOpen} />
+        </Section>
+    );
+}

@@ -1,0 +1,12 @@
+import { use, type Context } from 'react';
+
+// Reads a context that has no sensible default.
+
+/** The context's value; throws outside its provider. */
+export function useRequired<Value>(context: Context<Value | null>): Value {
+    const value = use(context);
+    if (value === null) {
+        throw new Error('A context was read outside its provider.');
+    }
+    return value;
+}

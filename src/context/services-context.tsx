@@ -1,0 +1,32 @@
+import { createContext } from 'react';
+
+import type { AiNoteService } from '@/models/ai-note';
+import type { FolderLimits, PickedFile } from '@/models/files';
+import type { KeyValueStore } from '@/models/key-value';
+import type { Shelf } from '@/models/shelf';
+import type { SqlDatabase } from '@/models/sql';
+
+import { useRequired } from './required-context';
+
+// What the interface needs from the device and the build, wired once at start-up.
+
+export type Services = {
+    shelf: Shelf;
+    appDb: SqlDatabase;
+    store: KeyValueStore;
+    /** Set only in a browser. */
+    limits: FolderLimits | undefined;
+    /** Null in a build without an AI endpoint. */
+    noteService: AiNoteService | null;
+    supportEmail: string | null;
+    version: string;
+    pickFile(): Promise<PickedFile | null>;
+    watchOffline(listener: (offline: boolean) => void): () => void;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+/** The app's services. */
+export function useServices(): Services {
+    return useRequired(ServicesContext);
+}

@@ -1,0 +1,45 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/context/services-context';
+import { suggest } from '@/lookup/suggest';
+import type { Glossed } from '@/models/lookup';
+import type { DictionaryRead } from '@/models/shelf';
+
+import { useEscalate } from './use-escalate';
+import { useShelf } from './use-shelf';
+
+// Suggestions for what is being typed.
+
+const TYPING_PAUSE_MS = 150;
+
+/** The latest suggestions from the active dictionary, which stay up while the next are fetched; null without text. */
+export function useSuggestions(text: string): DictionaryRead<Glossed[]> | null {
+    const { shelf } = useServices();
+    const escalate = useEscalate();
+    const dictionaryId = useShelf((state) => state.active.id);
+    const [found, setFound] = useState<{ dictionaryId: string; read: DictionaryRead<Glossed[]> } | null>(null);
+    const isBlank = text.trim() === '';
+
+    useEffect(() => {
+        if (isBlank) {
+            return;
+        }
+        let isWanted = true;
+        const timer = setTimeout(async () => {
+            const read = await shelf.readActive((db) => suggest(db, text)).catch(escalate);
+            if (read && isWanted) {
+                setFound({ dictionaryId, read });
+            }
+        }, TYPING_PAUSE_MS);
+        return () => {
+            isWanted = false;
+            clearTimeout(timer);
+        };
+    }, [shelf, escalate, dictionaryId, text, isBlank]);
+
+    if (found && (isBlank || found.dictionaryId !== dictionaryId)) {
+        setFound(null);
+        return null;
+    }
+    return found?.read ?? null;
+}

@@ -1,0 +1,46 @@
+import type { entry as english } from '@/i18n/en/entry';
+
+// The Chinese text of an entry.
+
+export const entry: typeof english = {
+    title: '词条',
+    newSearch: '查新词',
+    stars: '柯林斯 {{stars}} 星（最高 5 星）',
+    oxford: '牛津核心词',
+    chinese: '中文释义',
+    english: '英文释义',
+    noDefinition: '当前词典收录了这个词，但没有释义。',
+    forms: '词形变化',
+    bases: '原形及释义',
+    spellings: '其他拼写',
+    tag: { zk: '中考', gk: '高考', cet4: '四级', cet6: '六级', ky: '考研', toefl: '托福', ielts: '雅思', gre: 'GRE' },
+    form: {
+        past: '过去式',
+        pastParticiple: '过去分词',
+        presentParticiple: '现在分词',
+        thirdPerson: '第三人称单数',
+        plural: '复数',
+        comparative: '比较级',
+        superlative: '最高级',
+        lemma: '原形',
+    },
+    part: {
+        noun: '名词',
+        verb: '动词',
+        transitiveVerb: '及物动词',
+        intransitiveVerb: '不及物动词',
+        auxiliary: '助动词',
+        adjective: '形容词',
+        adverb: '副词',
+        pronoun: '代词',
+        preposition: '介词',
+        conjunction: '连词',
+        determiner: '限定词',
+        article: '冠词',
+        numeral: '数词',
+        interjection: '感叹词',
+        abbreviation: '缩写',
+        infinitive: '不定式符号',
+        negation: '否定词',
+    },
+};

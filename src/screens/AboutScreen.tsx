@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import EcdictLink from '@/components/dictionaries/EcdictLink';
+import Card from '@/components/ui/Card';
+import Page from '@/components/ui/Page';
+import RowGroup from '@/components/ui/RowGroup';
+import Section from '@/components/ui/Section';
+import { useServices } from '@/context/services-context';
+import { ECDICT_LICENCE } from '@/models/ecdict-licence';
+
+// The version, the credits, and ECDICT's licence.
+
+/** The About screen. */
+export default function AboutScreen(): ReactNode {
+    const { t } = useTranslation();
+    const { version } = useServices();
+    return (
+        <Page>
+            <View className="gap-1 px-2 pt-2">
+                <Text role="heading" aria-level={2} className="text-center text-heading font-bold text-ink">
+                    {t('app.name')}
+                </Text>
+                <Text selectable className="text-center text-caption text-ink-quiet">
+                    {t('about.version', { version })}
+                </Text>
+                <Text className="pt-1 text-center text-body text-ink-soft">{t('about.promise')}</Text>
+            </View>
+            <Section title={t('about.data')}>
+                <RowGroup>
+                    <View className="gap-3 p-3.5">
+                        <Text className="text-body text-ink">{t('about.ecdict')}</Text>
+                        <Text className="text-body text-ink">{t('about.sample')}</Text>
+                    </View>
+                    <EcdictLink />
+                </RowGroup>
+            </Section>
+            <Section title={t('about.credits')}>
+                <Card>
+                    <Text className="text-body text-ink">{t('about.creditsText')}</Text>
+                </Card>
+            </Section>
+            <Section title={t('about.licence')}>
+                <Card>
+                    <Text selectable lang="en" className="text-caption text-ink-soft">
+                        {ECDICT_LICENCE}
+                    </Text>
+                </Card>
+            </Section>
+        </Page>
+    );
+}

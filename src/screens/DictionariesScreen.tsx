@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import DictionaryCard from '@/components/dictionaries/DictionaryCard';
+import DownloadGuide from '@/components/dictionaries/DownloadGuide';
+import RunningImportCard from '@/components/dictionaries/RunningImportCard';
+import Button from '@/components/ui/Button';
+import Page from '@/components/ui/Page';
+import Row from '@/components/ui/Row';
+import RowGroup from '@/components/ui/RowGroup';
+import Section from '@/components/ui/Section';
+import { useNotify } from '@/context/notice-context';
+import { useServices } from '@/context/services-context';
+import { useConfirmation } from '@/hooks/use-confirmation';
+import { useShelf } from '@/hooks/use-shelf';
+import { limitsOf } from '@/i18n/dictionary-text';
+import type { Dictionary } from '@/models/dictionary';
+import type { ImportFormat } from '@/models/import';
+
+import type { ScreenProps } from './routes';
+
+// The installed dictionaries: choosing one, deleting one and importing another.
+
+/** Apart from the screen, so that progress redraws only this card. */
+function RunningImport({ onPress }: { onPress(): void }): ReactNode {
+    const job = useShelf((state) => state.job);
+    return job?.state === 'running' ? <RunningImportCard job={job} onPress={onPress} /> : null;
+}
+
+/** The Dictionaries screen. */
+export default function DictionariesScreen({ navigation }: ScreenProps<'Dictionaries'>): ReactNode {
+    const { t } = useTranslation();
+    const { shelf, pickFile, limits } = useServices();
+    const notify = useNotify();
+    const confirm = useConfirmation();
+    const dictionaries = useShelf((state) => state.dictionaries);
+    const activeId = useShelf((state) => state.active.id);
+    const jobState = useShelf((state) => state.job?.state);
+    const isRunning = jobState === 'running';
+    const hasImport = dictionaries.some(({ sourceType, status }) => sourceType !== 'sample' && status !== 'failed');
+    const openImport = (): void => navigation.navigate('Import');
+
+    async function startImport(button: ImportFormat): Promise<void> {
+        const file = await pickFile();
+        if (!file) {
+            return;
+        }
+        void shelf.importFile(file, button);
+        openImport();
+    }
+
+    async function askToDelete({ id, name }: Dictionary): Promise<void> {
+        const isConfirmed = await confirm({
+            title: t('dictionaries.deleteTitle', { name }),
+            message: t(id === activeId ? 'dictionaries.deleteActiveHelp' : 'dictionaries.deleteHelp'),
+            verb: t('dictionaries.delete'),
+        });
+        if (isConfirmed) {
+            await shelf.remove(id).catch(() => notify('notDeleted'));
+        }
+    }
+
+    return (
+        <Page>
+            <Section title={t('dictionaries.installed')}>
+                <View className="gap-2.5">
+                    <View role="radiogroup" aria-label={t('dictionaries.installed')} className="gap-2.5">
+                        {dictionaries
+                            .filter(({ status }) => status !== 'importing')
+                            .map((dictionary) => (
+                                <DictionaryCard
+                                    key={dictionary.id}
+                                    dictionary={dictionary}
+                                    isActive={dictionary.id === activeId}
+                                    onActivate={() => shelf.activate(dictionary.id).catch(() => notify('notActivated'))}
+                                    onDelete={() => askToDelete(dictionary)}
+                                />
+                            ))}
+                    </View>
+                    <RunningImport onPress={openImport} />
+                </View>
+            </Section>
+            <Section title={t('dictionaries.add')} footnote={limits && limitsOf(limits, t)}>
+                <View className="gap-2.5">
+                    {(['csv', 'sqlite'] as const).map((format) => (
+                        <Button
+                            key={format}
+                            variant={format === 'csv' ? 'filled' : 'soft'}
+                            icon={format === 'csv' ? 'upload-file' : 'storage'}
+                            label={t(`dictionaries.import.${format}`)}
+                            disabled={isRunning}
+                            onPress={() => startImport(format)}
+                        />
+                    ))}
+                    {jobState && !isRunning ? (
+                        <RowGroup>
+                            <Row icon="history" label={t('dictionaries.lastImport')} onPress={openImport} />
+                        </RowGroup>
+                    ) : null}
+                </View>
+            </Section>
+            {hasImport ? null : <DownloadGuide />}
+        </Page>
+    );
+}

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+
+import ImportProgressPanel from '@/components/dictionaries/ImportProgressPanel';
+import ImportSummaryPanel from '@/components/dictionaries/ImportSummaryPanel';
+import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
+import Message from '@/components/ui/Message';
+import Page from '@/components/ui/Page';
+import { useNotify } from '@/context/notice-context';
+import { useServices } from '@/context/services-context';
+import { useShelf } from '@/hooks/use-shelf';
+import { reasonOf } from '@/i18n/dictionary-text';
+import type { ImportFailure } from '@/models/import';
+
+import type { ScreenProps } from './routes';
+
+// The import's progress, then its end. The job lives in the shelf, so it goes on when this screen is left.
+
+function ImportFailed({ name, failure }: { name: string; failure: ImportFailure }): ReactNode {
+    const { t } = useTranslation();
+    if (failure.reason === 'cancelled') {
+        return <Message icon="block" title={reasonOf(failure, t)} help={t('job.untouched')} />;
+    }
+    return (
+        <>
+            <Message icon="error-outline" tone="danger" title={t('job.failed')} help={name} />
+            <Card>
+                <Text selectable role="alert" className="text-title text-ink">
+                    {reasonOf(failure, t)}
+                </Text>
+                <Text className="text-caption text-ink-quiet">{t('job.untouched')}</Text>
+            </Card>
+        </>
+    );
+}
+
+/** The import screen. */
+export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
+    const { t } = useTranslation();
+    const { shelf } = useServices();
+    const notify = useNotify();
+    const job = useShelf((state) => state.job);
+    const dictionaries = useShelf((state) => state.dictionaries);
+
+    if (!job) {
+        return null;
+    }
+    if (job.state === 'running') {
+        return (
+            <Page key="running">
+                <ImportProgressPanel job={job} onCancel={() => shelf.cancelImport()} />
+            </Page>
+        );
+    }
+
+    // The imported dictionary may have been deleted since.
+    const imported = job.state === 'imported' ? dictionaries.find(({ id }) => id === job.dictionaryId) : undefined;
+    const activate = (id: string): Promise<void> =>
+        shelf.activate(id).then(
+            () => navigation.popTo('Search', { startedAt: Date.now() }),
+            () => notify('notActivated'),
+        );
+
+    return (
+        <Page>
+            {job.state === 'imported' ? (
+                <ImportSummaryPanel name={job.name} summary={job.summary} />
+            ) : (
+                <ImportFailed name={job.name} failure={job.failure} />
+            )}
+            <View className="gap-2.5">
+                {imported ? (
+                    <Button variant="filled" label={t('job.use')} onPress={() => activate(imported.id)} />
+                ) : null}
+                <Button label={t('job.leave')} onPress={() => navigation.popTo('Dictionaries')} />
+            </View>
+        </Page>
+    );
+}

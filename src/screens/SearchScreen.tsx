@@ -1,0 +1,83 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, type ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import DictionaryLabel from '@/components/DictionaryLabel';
+import Matches from '@/components/Matches';
+import QueryBox from '@/components/QueryBox';
+import RecentChips from '@/components/RecentChips';
+import Suggestions from '@/components/Suggestions';
+import Message from '@/components/ui/Message';
+import Page from '@/components/ui/Page';
+import Row from '@/components/ui/Row';
+import RowGroup from '@/components/ui/RowGroup';
+import { useHistory } from '@/context/history-context';
+import { useSearch } from '@/hooks/use-search';
+import { useShelf } from '@/hooks/use-shelf';
+
+import type { ScreenProps } from './routes';
+import { useShowAnswer } from './use-show-answer';
+
+// The home screen: the box, then the suggestions or the result, then the recent searches.
+
+// In a browser any scroll counts as a drag, the list's own shrinking included.
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): ReactNode {
+    const { t } = useTranslation();
+    const active = useShelf((state) => state.active);
+    const hasOnlySample = useShelf((state) => state.dictionaries.length === 1);
+    const { queries, forget } = useHistory();
+    const { preset, hasText, shown, type, submit, repeat, accept, follow } = useSearch(useShowAnswer());
+
+    // A new list is read from its top.
+    const page = useRef<ScrollView>(null);
+    const list = shown?.kind === 'suggestions' ? shown.rows : shown;
+    useEffect(() => {
+        page.current?.scrollTo({ y: 0, animated: false });
+    }, [list]);
+
+    return (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+            <QueryBox
+                key={preset.serial}
+                initialText={preset.text}
+                hasText={hasText}
+                onChange={type}
+                onSubmit={submit}
+            />
+            <Page
+                ref={page}
+                keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+                lead={<DictionaryLabel active={active} onPress={onOpenDictionaries} />}
+            >
+                {shown?.kind === 'suggestions' ? <Suggestions rows={shown.rows} onPick={accept} /> : null}
+                {shown && shown.kind !== 'suggestions' ? (
+                    <Matches answer={shown} onGuess={accept} onOpen={follow} onOpenDictionaries={onOpenDictionaries} />
+                ) : null}
+                <RecentChips queries={queries} onRepeat={repeat} onRemove={forget} />
+                {!shown && queries.length === 0 ? (
+                    <Message icon="translate" tone="brand" title={t('search.welcome')} help={t('search.welcomeHelp')} />
+                ) : null}
+                {!shown && hasOnlySample ? (
+                    <RowGroup>
+                        <Row
+                            icon="library-add"
+                            label={t('search.getFull')}
+                            detail={t('search.getFullHelp')}
+                            onPress={onOpenDictionaries}
+                        />
+                    </RowGroup>
+                ) : null}
+            </Page>
+        </KeyboardAvoidingView>
+    );
+}
+
+/** The Search screen. */
+export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactNode {
+    return (
+        <SearchSession key={route.params?.startedAt} onOpenDictionaries={() => navigation.navigate('Dictionaries')} />
+    );
+}
