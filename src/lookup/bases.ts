@@ -17,8 +17,12 @@ const BASES = `
 
 export type Base = MeaningRow & { rank: number | null };
 
+/** The words that a translation says its headword is a form of. */
+export function namedBases(translation: string): string[] {
+    return [...translation.matchAll(NAMED_BASE)].map((match) => match[1]);
+}
+
 /** The bases that the rows link to the entry or that its translation names, most frequent first. */
 export async function findBases(db: SqlDatabase, { word, translation }: Entry): Promise<Base[]> {
-    const named = [...(translation ?? '').matchAll(NAMED_BASE)].map((match) => match[1]);
-    return db.all<Base>(BASES, [word, JSON.stringify(named), word]);
+    return db.all<Base>(BASES, [word, JSON.stringify(namedBases(translation ?? '')), word]);
 }

@@ -3,18 +3,24 @@ import type { SqlDatabase } from '@/models/sql';
 import { type Candidate, rankCorrections } from './rank-corrections';
 import { RARE_RANK, TRANSLATED } from './rows';
 import { SKELETON_LETTERS, skeletonsOf } from './skeleton';
-import { slipsOf } from './slips';
+import { dropsOf, slipsOf, swapsOf } from './slips';
 
 // Corrected spellings: SQL gathers the candidates in one statement, and rankCorrections orders them.
 
 /** The work grows with the length, and a longer run of letters is no attempt at a word. */
 const MAX_KEY_LETTERS = 32;
 const MAX_SOUND_ALIKES = 200;
+/** A shorter skeleton is two edits from too many words to tell anything. */
+const MIN_LONG_SKELETON_LETTERS = 4;
 /** "Much commoner" is at least this many times as frequent. */
 const COMMONER_BY = 4;
 
-/** Headwords one slip away anywhere in the dictionary, then core words that sound the same or nearly. */
+/**
+ * Headwords a slip away anywhere in the dictionary, then the likeliest core words that sound about the same:
+ * those with one of the given skeletons (the first is the typed one), and those with a syllable more.
+ */
 const CANDIDATES = `
+    WITH input (typed, opening, pattern) AS (VALUES (?, ?, ?))
     SELECT json_group_array(json_array(word, sw, rarity)) AS candidates FROM (
         SELECT entry.word, entry.sw, core.rarity
         FROM json_each(?) slip
@@ -23,11 +29,15 @@ const CANDIDATES = `
         WHERE core.rarity IS NOT NULL OR ${TRANSLATED}
         UNION ALL
         SELECT * FROM (
-            SELECT word, sw, rarity
-            FROM (SELECT ? AS typed) input, json_each(?) sound
-                CROSS JOIN dict_sounds ON skeleton = sound.value
-                    AND size BETWEEN length(typed) - iif(sound.key, 2, 3) AND length(typed) + iif(sound.key, 2, 4)
-            ORDER BY (rarity + 2000) * iif(sound.key, 20, 1) * (1 + abs(size - length(typed)))
+            SELECT word, sw, rarity FROM (
+                SELECT word, sw, rarity, size, typed, sound.key > 0 AS edited
+                FROM input CROSS JOIN json_each(?) sound CROSS JOIN dict_sounds ON skeleton = sound.value
+                    AND size BETWEEN length(typed) - 3 AND length(typed) + iif(sound.key, 2, 4)
+                UNION ALL
+                SELECT word, sw, rarity, size, typed, 1
+                FROM input CROSS JOIN dict_sounds ON skeleton > opening AND skeleton < opening || '{'
+                WHERE size BETWEEN length(typed) + 1 AND length(typed) + 4 AND skeleton GLOB pattern)
+            ORDER BY (rarity + 2000) * iif(edited, 20, 1) * (1 + abs(size - length(typed)))
                 * iif(unicode(sw) = unicode(typed), 1, 20)
             LIMIT ${MAX_SOUND_ALIKES}))`;
 
@@ -44,14 +54,22 @@ function slipsAround(key: string): string[] {
 
 /** The headwords that either key may be a misspelling of, with repeats. Only the word's is matched by sound. */
 export async function findCandidates(db: SqlDatabase, wordKey: string, phraseKey = ''): Promise<Candidate[]> {
-    const slips = [...slipsAround(wordKey), ...slipsAround(phraseKey)];
+    const typed = isCorrectable(wordKey) ? wordKey : '';
+    const slips = [...slipsAround(typed), ...new Set(swapsOf(typed).flatMap(swapsOf)), ...slipsAround(phraseKey)];
     if (slips.length === 0) {
         return [];
     }
-    const [skeleton] = skeletonsOf([wordKey]);
-    const sounds = isCorrectable(wordKey) ? new Set([skeleton, ...slipsOf(skeleton, SKELETON_LETTERS)]) : [];
-    const params = [JSON.stringify(slips), wordKey, JSON.stringify([...sounds])];
-    const [{ candidates }] = await db.all<{ candidates: string }>(CANDIDATES, params);
+    const [skeleton] = skeletonsOf([typed]);
+    const long = skeleton.length >= MIN_LONG_SKELETON_LETTERS;
+    const sounds = typed ? [skeleton, ...slipsOf(skeleton, SKELETON_LETTERS)] : [];
+    const shorter = skeleton.length > MIN_LONG_SKELETON_LETTERS ? dropsOf(skeleton).flatMap(dropsOf) : [];
+    const [{ candidates }] = await db.all<{ candidates: string }>(CANDIDATES, [
+        typed,
+        long ? skeleton.slice(0, 2) : null,
+        `${[...skeleton].join('*')}*`,
+        JSON.stringify(slips),
+        JSON.stringify([...new Set([...sounds, ...shorter])]),
+    ]);
     return JSON.parse(candidates) as Candidate[];
 }
 
@@ -76,6 +94,8 @@ export async function findCommoner(db: SqlDatabase, key: string, corpusRank: num
         JSON.stringify(slipsOf(key)),
         Math.min((corpusRank ?? Infinity) / COMMONER_BY, RARE_RANK),
     ]);
-    const candidates = rows.map(({ word, sw, rarity }): Candidate => [word, sw, rarity]);
-    return rows.length > 0 ? rankCorrections(key, candidates) : [];
+    return rankCorrections(
+        key,
+        rows.map(({ word, sw, rarity }) => [word, sw, rarity]),
+    );
 }

@@ -19,9 +19,10 @@ function mendLemma(form: WordForm, bases: Base[]): WordForm {
     return form.kind === 'lemma' && outranked ? { ...form, word: bases[0].word } : form;
 }
 
-function isRare({ marked, corpusRank }: Match, bases: Base[]): boolean {
+/** A rare word, and not a form of a common one. Affixes, phrases and abbreviations with dots are typed on purpose. */
+function mayBeSlip({ word, sw, marked, corpusRank }: Match, bases: Base[]): boolean {
     const common = (rank: number | null): boolean => rank !== null && rank <= RARE_RANK;
-    return !marked && !common(corpusRank) && !bases.some(({ rank }) => common(rank));
+    return word.toLowerCase() === sw && !marked && !common(corpusRank) && !bases.some(({ rank }) => common(rank));
 }
 
 /** The result for an exact hit, in at most two statements. `others` may hold the hit itself. */
@@ -32,7 +33,7 @@ export async function openEntry(
     others: MeaningRow[],
 ): Promise<LookupResult> {
     const bases = await findBases(db, hit);
-    const guesses = isRare(hit, bases) ? await findCommoner(db, hit.sw, hit.corpusRank) : [];
+    const guesses = mayBeSlip(hit, bases) ? await findCommoner(db, hit.sw, hit.corpusRank) : [];
     const detail = describeEntry(hit);
     const entry = {
         ...detail,

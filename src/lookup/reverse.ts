@@ -1,6 +1,7 @@
 import type { Glossed, Sense } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
+import { namedBases } from './bases';
 import { hasChinese } from './keys';
 import { isHeadword, MAX_ROWS, RARE_RANK, toList } from './rows';
 import { chineseSenses } from './senses';
@@ -9,7 +10,7 @@ import { chineseSenses } from './senses';
 
 const SHORTLIST_ROWS = MAX_ROWS * 3;
 const SEARCHED_CHARACTERS = 300;
-const SENSE_ENDS = [...' \n\r,;.()[]>，；、。（）'];
+const SENSE_ENDS = [...' \n\r,;.()]>，；、。（）'];
 
 /** SQL for `dict_senses.senses`: the translation with a bar around every sense. A blob is quicker to search. */
 export const SENSES = `CAST('|' || ${SENSE_ENDS.reduce(
@@ -17,14 +18,17 @@ export const SENSES = `CAST('|' || ${SENSE_ENDS.reduce(
     `replace(lower(substr(translation, 1, ${SEARCHED_CHARACTERS})), '\\n', '|')`,
 )} || '|' AS BLOB)`;
 
+/** SQL for the stand-in rank of an unranked row of `dict_senses`, which holds the likelier words first. */
+export const UNRANKED_RARITY = `${RARE_RANK} + 5 * rowid`;
+
 /** Whole senses first; among them, frequent words and those that give the sense early. */
 const SHORTLIST = `
-    SELECT entry.word, substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) AS meaning, hit.rank
+    SELECT entry.word, substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) AS meaning, hit.rarity
     FROM (
-        SELECT word, coalesce(rank, ${RARE_RANK} + rowid) AS rank FROM dict_senses
+        SELECT word, coalesce(rank, ${UNRANKED_RARITY}) AS rarity FROM dict_senses
         WHERE instr(senses, CAST(? AS BLOB))
         ORDER BY NOT (instr(senses, CAST(? AS BLOB)) OR instr(senses, CAST(? AS BLOB))),
-            (coalesce(rank, ${RARE_RANK} + rowid) + 500) * instr(senses, CAST(? AS BLOB))
+            (rarity + 5000) * instr(senses, CAST(? AS BLOB))
         LIMIT ${SHORTLIST_ROWS}
     ) hit CROSS JOIN stardict entry ON ${isHeadword('hit.word')}`;
 
@@ -33,32 +37,29 @@ const SEPARATORS = /[,;，；、。]/;
 /** The endings of adjectives and adverbs, which people add or leave off at will. */
 const PARTICLE = /(..)[的地]$/;
 
-/** Penalties, in the unit of the natural logarithm of a rank. */
-const PENALTY = { partial: 100, extraCharacter: 0.7, particle: 0.5, notMain: 1.5, place: 1, line: 1, field: 3 };
+/** In natural logarithms of a rank. The first three are out of any rank's reach, so they make tiers. */
+const PENALTY = { inNote: 300, partial: 200, listed: 100, extraCharacter: 0.7, particle: 0.5, field: 3, form: 3 };
 
-type Hit = { word: string; meaning: string; rank: number };
+type Hit = { word: string; meaning: string; rarity: number };
 
-/** How far down the entry the term comes, and how much of its sense it is. */
-function penaltyOf(term: string, stem: string, senses: Sense[]): number {
-    let best = 2 * PENALTY.partial;
-    senses.forEach(({ text, field }, line) => {
-        if (!text.toLowerCase().includes(stem)) {
-            return;
-        }
-        const phrases = text.toLowerCase().replace(NOTES, '').split(SEPARATORS);
-        phrases.forEach((spaced, place) => {
-            const phrase = spaced.replace(/ /g, '');
+/** How well the best sense fits the term. A main sense is the first of a part of speech, or the very first. */
+function penaltyOf(term: string, stem: string, senses: Sense[], isForm: boolean): number {
+    const penalties = senses.flatMap(({ text, field }, line) => {
+        const lower = text.toLowerCase().replace(/ /g, '');
+        const phrases = lower.includes(stem) ? lower.replace(NOTES, '').split(SEPARATORS) : [];
+        return phrases.map((phrase, place) => {
             if (!phrase.includes(stem)) {
-                return;
+                return PENALTY.inNote;
             }
-            const whole = phrase === `${stem}的` || phrase.replace(PARTICLE, '$1') === stem;
-            const partial = PENALTY.partial + PENALTY.extraCharacter * (phrase.length - stem.length);
-            const fit = phrase === term ? 0 : whole ? PENALTY.particle : partial;
-            const depth = PENALTY.line * Math.log(1 + line) + PENALTY.place * Math.log(1 + place);
-            best = Math.min(best, fit + depth + (depth > 0 ? PENALTY.notMain : 0) + (field ? PENALTY.field : 0));
+            const depth = Math.log((1 + line) * (1 + place)) + (field ? PENALTY.field : 0);
+            if (phrase !== `${stem}的` && phrase.replace(PARTICLE, '$1') !== stem) {
+                return depth + PENALTY.partial + PENALTY.extraCharacter * (phrase.length - stem.length);
+            }
+            const main = place === 0 && (line === 0 || !field) && !isForm;
+            return depth + (main ? 0 : PENALTY.listed) + (phrase === term ? 0 : PENALTY.particle);
         });
     });
-    return best;
+    return Math.min(PENALTY.inNote, ...penalties) + (isForm ? PENALTY.form : 0);
 }
 
 /** Up to 20 English words for a normalised query with Chinese in it. Of a list of terms, the first counts. */
@@ -66,10 +67,13 @@ export async function findByChinese(db: SqlDatabase, query: string): Promise<Glo
     const terms = query.replace(/ /g, '').split(/[^\p{L}\p{N}·-]+/u);
     const term = terms.find(hasChinese) ?? query;
     const stem = term.replace(PARTICLE, '$1');
-    const hits = await db.all<Hit>(SHORTLIST, [stem, `|${stem}|`, `|${stem}${term.slice(stem.length) || '的'}|`, stem]);
-    const scored = hits.map((hit) => ({
-        ...hit,
-        score: penaltyOf(term, stem, chineseSenses(hit.meaning)) + Math.log(hit.rank + 100),
-    }));
+    // 的 ends every adjective, so only a whole sense says anything about it.
+    const needle = term === '的' ? '|的|' : stem;
+    const withParticle = term === stem ? `${stem}的` : term;
+    const hits = await db.all<Hit>(SHORTLIST, [needle, `|${stem}|`, `|${withParticle}|`, stem]);
+    const scored = hits.map(({ word, meaning, rarity }) => {
+        const penalty = penaltyOf(term, stem, chineseSenses(meaning), namedBases(meaning).length > 0);
+        return { word, meaning, score: penalty + Math.log(rarity + 100) };
+    });
     return toList(scored.sort((a, b) => a.score - b.score));
 }

@@ -2,8 +2,8 @@ import type { SqlDatabase } from '@/models/sql';
 
 import { INFLECTION_CODES } from './exchange';
 import { normalise } from './keys';
-import { SENSES } from './reverse';
-import { MARKED, RANK, RARE_RANK, TRANSLATED } from './rows';
+import { SENSES, UNRANKED_RARITY } from './reverse';
+import { MARKED, RANK, TRANSLATED } from './rows';
 import { skeletonsOf } from './skeleton';
 
 // Builds the tables that lookups need beside `stardict`. docs/lookup.md describes them.
@@ -32,12 +32,11 @@ const CREATE_TABLES = `
         skeleton TEXT, size INTEGER, sw TEXT, word TEXT, rarity INTEGER NOT NULL,
         PRIMARY KEY (skeleton, size, sw, word)) WITHOUT ROWID`;
 
-/** The words that `lower()` may not normalise. JSON escapes control characters, and is quicker than GLOB. */
+/** The words that `lower()` may not normalise. The first test is the cheap one, and settles half of the rows. */
 const FIND_FOLDED = `
     INSERT INTO dict_folded (word, sw)
     SELECT word, sw FROM stardict
-    WHERE length(json_quote(word)) <> octet_length(word) + 2
-        OR instr(word, '  ') OR instr(word, char(127)) OR word GLOB ' *' OR substr(word, -1) = ' '`;
+    WHERE word <> sw COLLATE NOCASE AND (word GLOB '*[^ -~]*' OR instr(' ' || word || ' ', '  '))`;
 
 /** A link counts whichever of its two rows names it. */
 const FILL_FORMS = `
@@ -47,11 +46,13 @@ const FILL_FORMS = `
     FROM stardict entry, json_each('[' || replace(json_quote(entry.exchange), '/', '","') || ']') pair
     WHERE entry.exchange <> '' AND pair.value GLOB '[0${INFLECTION_CODES.join('')}]:?*' AND form <> base COLLATE NOCASE`;
 
+const RANKED = `(entry.frq > 0 OR entry.bnc > 0 OR ${MARKED})`;
+
 const FILL_RANKED = `
     INSERT INTO dict_senses
     SELECT ${SENSES}, rank, word, sw FROM (
         SELECT translation, ${RANK} AS rank, word, sw FROM stardict entry
-        WHERE (entry.frq > 0 OR entry.bnc > 0 OR ${MARKED}) AND ${TRANSLATED}
+        WHERE ${RANKED} AND ${TRANSLATED}
         ORDER BY rank LIMIT ${MAX_CORE_WORDS})`;
 
 /** Without ranks, the best sign of an everyday word is that it is a single word with many senses. */
@@ -59,7 +60,7 @@ const FILL_UNRANKED = `
     INSERT INTO dict_senses
     SELECT ${SENSES}, NULL, word, sw FROM (
         SELECT translation, word, sw FROM stardict entry
-        WHERE ${TRANSLATED} AND (entry.frq > 0 OR entry.bnc > 0 OR ${MARKED}) IS NOT TRUE
+        WHERE ${TRANSLATED} AND ${RANKED} IS NOT TRUE
         ORDER BY word <> sw COLLATE BINARY, instr(translation, '. ') NOT BETWEEN 2 AND 7,
             octet_length(replace(replace(translation, ',', ''), char(10), '')) - octet_length(translation),
             length(word)
@@ -67,13 +68,12 @@ const FILL_UNRANKED = `
 
 const FILL_WORDS = `
     INSERT INTO dict_words
-    SELECT sw, word, lower(word), rank, ceiling FROM (
-        SELECT sw, word, rank, CAST(coalesce(rank + 1, ${RARE_RANK} + 5 * rowid) AS INTEGER) AS ceiling FROM dict_senses)
+    SELECT sw, word, lower(word), rank, round(coalesce(rank, ${UNRANKED_RARITY})) FROM dict_senses
     ORDER BY sw, word`;
 
 const ADD_FORMS = `
     INSERT INTO dict_words
-    SELECT entry.sw, entry.word, lower(entry.word), NULL, base.rarity * ${FORM_RARITY}
+    SELECT entry.sw, entry.word, lower(entry.word), NULL, round(base.rank * ${FORM_RARITY})
     FROM dict_forms link
         CROSS JOIN dict_words base ON base.key = lower(link.base) AND base.rank IS NOT NULL
         CROSS JOIN stardict entry ON entry.word = link.form COLLATE NOCASE

@@ -1,20 +1,20 @@
 // A rough sound key: a word's consonants, with those that sound alike merged.
 
 /** The first stands for any opening vowel. */
-export const SKELETON_LETTERS = 'abdfghjklmnprstw';
+export const SKELETON_LETTERS = 'abdfghklmnprstw';
 
 const RULES: [RegExp, string][] = [
+    [/([a-z])\1+/g, '$1'],
     [/\b[kgp]n/g, 'n'],
     [/\bwr/g, 'r'],
     [/\bps/g, 's'],
     [/ph|v/g, 'f'],
-    [/t?ch|t(?=i[aou])|c(?=[eiy])|z/g, 's'],
-    [/d?g(?=[eiy])/g, 'j'],
+    [/t?ch|t(?=i[aou])|s?c(?=[eiy])|z/g, 's'],
+    [/dg|j/g, 'g'],
     [/x/g, 'ks'],
-    [/[cq]/g, 'k'],
+    [/c[kq]?|q/g, 'k'],
     [/\b[eiouy]/g, 'a'],
     [/\B(?:gh|[aeiouyhw])+|\d+/g, ''],
-    [/([a-z])\1+/g, '$1'],
 ];
 
 /**

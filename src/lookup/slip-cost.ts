@@ -2,24 +2,42 @@
 // Edit-distance libraries charge every edit alike, or call back for each cell, which Hermes can't afford.
 
 /** Costs are in tenths of a natural logarithm of odds. They were fitted to half of a list of real misspellings. */
-export const COST = {
-    replaced: 85,
-    replacedVowel: 45,
-    replacedSoundAlike: 48,
-    replacedNeighbourKey: 68,
-    missing: 46,
-    missingVowel: 36,
+const COST = {
+    replaced: 82,
+    replacedVowel: 47,
+    replacedSoundAlike: 44,
+    replacedNeighbourKey: 73,
+    missing: 30,
     missingDouble: 20,
-    extra: 72,
-    extraVowel: 56,
+    extra: 51,
     extraDouble: 30,
     swapped: 36,
+    swappedVowels: 28,
     swappedAcross: 70,
     firstLetter: 20,
 };
 
 const VOWELS = 'aeiouy';
-const SOUND_ALIKES = ['ckq', 'csz', 'gj', 'mn', 'dt', 'bp', 'fv', 'lr', 'st', 'ct', 'xs', 'xc', 'uw', 'vw', 'gk', 'bd'];
+const VOWEL_PAIR = /[aeiou]{2}/;
+const SOUND_ALIKES = [
+    'ckq',
+    'csz',
+    'gj',
+    'mn',
+    'dt',
+    'bp',
+    'fv',
+    'fp',
+    'lr',
+    'st',
+    'ct',
+    'xs',
+    'xc',
+    'uw',
+    'vw',
+    'gk',
+    'bd',
+];
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const CODES = 128;
 
@@ -48,13 +66,6 @@ function replacementCosts(): number[][] {
 
 let replacements: number[][] | undefined;
 
-function gapCost(text: string, at: number, plain: number, vowel: number, double: number): number {
-    if (text[at] === text[at - 1]) {
-        return double;
-    }
-    return VOWELS.includes(text[at]) ? vowel : plain;
-}
-
 /**
  * Prepares to compare one typed strip key with many. The function it returns gives the cost of reaching a key,
  * or Infinity as soon as that must exceed `limit`.
@@ -63,10 +74,13 @@ export function slipCostFrom(typed: string): (key: string, limit: number) => num
     const table = (replacements ??= replacementCosts());
     const size = typed.length;
     const codes = [...typed].map((letter) => letter.charCodeAt(0));
-    const extras = codes.map((_, at) => gapCost(typed, at, COST.extra, COST.extraVowel, COST.extraDouble));
+    const extras = codes.map((code, at) => (code === codes[at - 1] ? COST.extraDouble : COST.extra));
     const rows = [[0]];
     extras.forEach((extra, at) => rows[0].push(rows[0][at] + extra));
-    const { swapped, swappedAcross } = COST;
+    const swaps = codes.map((_, at) =>
+        VOWEL_PAIR.test(typed.slice(at - 1, at + 1)) ? COST.swappedVowels : COST.swapped,
+    );
+    const { swappedVowels, swappedAcross } = COST;
 
     return (key, limit) => {
         const opening = key[0] === typed[0] ? 0 : COST.firstLetter;
@@ -76,7 +90,7 @@ export function slipCostFrom(typed: string): (key: string, limit: number) => num
         for (let depth = 0; depth < key.length; depth++) {
             const code = key.charCodeAt(depth);
             const replace = table[code];
-            const missing = gapCost(key, depth, COST.missing, COST.missingVowel, COST.missingDouble);
+            const missing = code === previous ? COST.missingDouble : COST.missing;
             const above = rows[depth];
             const row = (rows[depth + 1] ??= rows[0].slice());
             let cost = (row[0] = above[0] + missing);
@@ -89,7 +103,7 @@ export function slipCostFrom(typed: string): (key: string, limit: number) => num
                 other = above[at + 1] + missing;
                 cost = other < cost ? other : cost;
                 if (letter === previous && codes[at - 1] === code) {
-                    cost = Math.min(cost, rows[depth - 1][at - 1] + swapped);
+                    cost = Math.min(cost, rows[depth - 1][at - 1] + swaps[at]);
                 } else if (letter === earlier && codes[at - 2] === code && codes[at - 1] === previous) {
                     cost = Math.min(cost, rows[depth - 2][at - 2] + swappedAcross);
                 }
@@ -97,7 +111,7 @@ export function slipCostFrom(typed: string): (key: string, limit: number) => num
                 lowest = cost < lowest ? cost : lowest;
             }
             // A swap reaches back past this row, so the row above must be hopeless too.
-            if (lowest + opening > limit && lowestAbove + swapped + opening > limit) {
+            if (lowest + opening > limit && lowestAbove + swappedVowels + opening > limit) {
                 return Infinity;
             }
             earlier = previous;

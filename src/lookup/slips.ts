@@ -2,26 +2,31 @@
 
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
-/** The text with one letter dropped, added or replaced, or two neighbours swapped. A few come twice. */
+/** The text with one letter dropped, in every way. */
+export function dropsOf(text: string): string[] {
+    return [...text].map((_, at) => text.slice(0, at) + text.slice(at + 1));
+}
+
+/** The text with two neighbours swapped, in every way. */
+export function swapsOf(text: string): string[] {
+    return [...text.slice(1)].map((letter, at) => text.slice(0, at) + letter + text[at] + text.slice(at + 2));
+}
+
+/** The text with one letter dropped, added or replaced, or two neighbours swapped. Never the text itself. */
 export function slipsOf(text: string, letters = ALPHABET): string[] {
-    const slips: string[] = [];
+    const slips = [...dropsOf(text), ...swapsOf(text).filter((swap) => swap !== text)];
     for (let at = 0; at <= text.length; at++) {
         const head = text.slice(0, at);
         const tail = text.slice(at);
         const rest = text.slice(at + 1);
         for (const letter of letters) {
+            // Adding the letter that follows gives the same string as adding it one place later.
             if (letter !== tail[0]) {
                 slips.push(head + letter + tail);
                 if (tail) {
                     slips.push(head + letter + rest);
                 }
             }
-        }
-        if (tail) {
-            slips.push(head + rest);
-        }
-        if (rest && rest[0] !== tail[0]) {
-            slips.push(head + rest[0] + tail[0] + rest.slice(1));
         }
     }
     return slips;
