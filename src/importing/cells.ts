@@ -7,6 +7,9 @@ const ESCAPES: Record<string, string> = { '\\n': '\n', '\\r': '\r', '\\\\': '\\'
 
 /** Decodes ECDICT's `\n`, `\r` and `\\` in one pass. Any other backslash is text. */
 export function decodeEscapes(text: string): string {
+    if (!text.includes('\\')) {
+        return text;
+    }
     if (text.includes('\\\\')) {
         return text.replace(/\\[nr\\]/g, (escape) => ESCAPES[escape]);
     }

@@ -48,14 +48,15 @@ function findWith(separator: string, text: string): CsvHeader | null {
 /** Finds the header in the file's first bytes, passing over any title rows. */
 export function findCsvHeader(head: Uint8Array): CsvHeader {
     const text = createUtf8Decoder({ reason: 'notUtf8' }).push(head.subarray(0, HEADER_SEARCH_BYTES));
+    // UTF-16 of plain letters is valid UTF-8, with a zero beside each.
+    if (text.slice(0, 8).includes('\0')) {
+        throw new ImportError({ reason: 'notUtf8' });
+    }
     for (const separator of SEPARATORS) {
         const header = findWith(separator, text);
         if (header) {
             return header;
         }
-    }
-    if (text.includes('\0')) {
-        throw new ImportError({ reason: 'notUtf8' });
     }
     throw new ImportError({ reason: text.trim() === '' ? 'noEntries' : 'noHeader' });
 }

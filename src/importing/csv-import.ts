@@ -1,7 +1,7 @@
 import type { ByteStream } from '@/importing/byte-stream';
 import type { CsvHeader } from '@/importing/csv-header';
 import { createCsvParser } from '@/importing/csv-parser';
-import { createRowReader } from '@/importing/csv-rows';
+import { createRowReader, INSERT_ROWS } from '@/importing/csv-rows';
 import { ImportError } from '@/importing/import-error';
 import type { Tracker } from '@/importing/tracker';
 import { createUtf8Decoder } from '@/importing/utf8';
@@ -24,7 +24,7 @@ export async function loadCsv(
     tracker: Tracker,
 ): Promise<number> {
     await db.exec(`CREATE TABLE stardict (${ENTRY_TABLE_COLUMNS})`);
-    const { insertSql, read } = createRowReader(header, tracker);
+    const read = createRowReader(header, tracker);
 
     // Rows become JSON a piece of the file at a time, so that no step holds the thread for long.
     let rows: SqlValue[][] = [];
@@ -50,7 +50,7 @@ export async function loadCsv(
         pack(last);
         for (const json of fullBatches.splice(0)) {
             await inserting;
-            inserting = db.run(insertSql, [json]);
+            inserting = db.run(INSERT_ROWS, [json]);
             // Its failure is met at the next await; until then it must not count as unhandled.
             inserting.catch(() => {});
         }

@@ -116,7 +116,7 @@ export function createCsvParser(separator: string, onRow: (cells: string[], line
             }
             const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
             endedOnCr = text[text.length - 1] === '\r';
-            const lines = fresh.replace(/\r\n?/g, '\n').split('\n');
+            const lines = fresh.split('\r\n').join('\n').split('\r').join('\n').split('\n');
             lines[0] = partialLine + lines[0];
             partialLine = lines.pop() as string;
             for (let index = 0; index < lines.length; index++) {

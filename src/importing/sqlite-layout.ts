@@ -7,7 +7,7 @@ import type { SqlDatabase } from '@/models/sql';
 // Gives a copied database the layout that lookups expect. A table like ECDICT's own stays where it is,
 // with its indexes; any other is rewritten.
 
-type Column = { name: string; type: string; required: number; hidden: number };
+type Column = { name: string; spelled: string; type: string; required: number; hidden: number };
 
 const COLUMN_TYPES = new Map<string, 'TEXT' | 'INTEGER'>([
     ...['word', 'sw', ...TEXT_COLUMNS].map((name) => [name, 'TEXT'] as const),
@@ -33,12 +33,13 @@ async function removeOtherObjects(db: SqlDatabase): Promise<void> {
     }
 }
 
-function columnFits({ name, type, required, hidden }: Column): boolean {
+function columnFits({ name, spelled, type, required, hidden }: Column): boolean {
     const wanted = COLUMN_TYPES.get(name);
     if (hidden || name === 'rowid') {
         return false;
     }
-    return !wanted || (AFFINITY[wanted].test(type) && !(wanted === 'INTEGER' && required));
+    // Results are keyed by a column's name as the table spells it.
+    return !wanted || (spelled === name && AFFINITY[wanted].test(type) && !(wanted === 'INTEGER' && required));
 }
 
 function constraintFits({ isBuiltIn, columns }: TableIndex): boolean {
@@ -71,7 +72,7 @@ async function rewriteTable(db: SqlDatabase, columns: Column[]): Promise<void> {
 export async function adoptLayout(db: SqlDatabase): Promise<void> {
     await removeOtherObjects(db);
     const columns = await db.all<Column>(
-        `SELECT lower(name) AS name, type, "notnull" AS required, hidden FROM pragma_table_xinfo('stardict')`,
+        `SELECT lower(name) AS name, name AS spelled, type, "notnull" AS required, hidden FROM pragma_table_xinfo('stardict')`,
     );
     const has = (wanted: string): boolean => columns.some(({ name }) => name === wanted);
     if (!has('word') || !has('translation')) {

@@ -9,34 +9,44 @@ import type { SqlDatabase, SqlValue } from '@/models/sql';
 
 const PAGE_ROWS = 5000;
 
-const TEXTS = ['word', ...TEXT_COLUMNS];
+const TEXTS = ['word', 'sw', ...TEXT_COLUMNS];
+
+/** Only a blob sorts at or after the empty blob, and comparing is quicker than `typeof`. */
+const HAS_BLOB = TEXTS.map((name) => `${name} >= x''`).join(' OR ');
 
 /** Holds for most right rows and for no wrong one. */
 const PLAINLY_RIGHT = [
     `sw <> '' AND sw NOT GLOB '*[^a-z0-9]*'`,
     `(sw = word COLLATE NOCASE OR sw = replace(replace(word, ' ', ''), '-', '') COLLATE NOCASE)`,
-    ...NUMBER_COLUMNS.map((name) => `typeof(${name}) IN ('null', 'integer')`),
+    ...NUMBER_COLUMNS.map((name) => `${name} IS CAST(${name} AS INTEGER)`),
 ].join(' AND ');
 
-const HAS_BLOB = ['sw', ...TEXTS].map((name) => `typeof(${name}) = 'blob'`).join(' OR ');
-
 const asText = (name: string): string => `CAST(${name} AS TEXT)`;
+const asNumberOrText = (name: string): string => `iif(typeof(${name}) = 'integer', ${name}, ${asText(name)})`;
 
 const READ_PAGE = `
-    SELECT count(*) AS count, max(id) AS last, max(${HAS_BLOB}) AS hasBlob,
-        json_group_array(json_array(id, ${['word', 'sw'].map(asText).join(', ')},
-            ${NUMBER_COLUMNS.map((name) => `iif(typeof(${name}) = 'integer', ${name}, ${asText(name)})`).join(', ')}))
-        FILTER (WHERE (${PLAINLY_RIGHT}) IS NOT TRUE) AS doubtful
-    FROM (SELECT rowid AS id, ${['sw', ...TEXTS, ...NUMBER_COLUMNS].join(', ')}
-        FROM stardict WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS})`;
+    SELECT page.count AS count, page.last AS last, max(${HAS_BLOB}) AS hasBlob,
+        json_group_array(json_array(
+            entry.rowid, ${asText('word')}, ${asText('sw')}, ${NUMBER_COLUMNS.map(asNumberOrText).join(', ')}
+        )) FILTER (WHERE entry.rowid NOTNULL) AS doubtful
+    FROM (
+        SELECT count(*) AS count, min(id) AS first, max(id) AS last
+        FROM (SELECT rowid AS id FROM stardict WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS})
+    ) AS page
+    LEFT JOIN stardict AS entry NOT INDEXED
+        ON entry.rowid BETWEEN page.first AND page.last AND ((${PLAINLY_RIGHT}) IS NOT TRUE OR ${HAS_BLOB})`;
 
-const MEND_ROWS = `
-    WITH mended AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-    UPDATE stardict SET sw = cells->>1, ${NUMBER_COLUMNS.map((name, at) => `${name} = cells->>${at + 2}`).join(', ')}
-    FROM mended WHERE stardict.rowid = cells->>0`;
+const MEND_KEYS = `
+    UPDATE stardict SET sw = mended.value FROM json_each(?) AS mended WHERE stardict.rowid = CAST(mended.key AS INTEGER)`;
+
+const MEND_NUMBERS = `
+    UPDATE stardict SET ${NUMBER_COLUMNS.map((name, at) => `${name} = mended.value->>${at + 1}`).join(', ')}
+    FROM json_each(?) AS mended WHERE stardict.rowid = mended.value->>0`;
+
+const REMOVE_ROWS = 'DELETE FROM stardict WHERE rowid IN (SELECT value FROM json_each(?))';
 
 const MEND_BLOBS = `
-    UPDATE stardict SET ${['sw', ...TEXTS].map((name) => `${name} = ${asText(name)}`).join(', ')}
+    UPDATE stardict SET ${TEXTS.map((name) => `${name} = ${asText(name)}`).join(', ')}
     WHERE rowid > ? AND rowid <= ? AND (${HAS_BLOB})`;
 
 type Page = { count: number; last: number; hasBlob: number; doubtful: string };
@@ -44,23 +54,38 @@ type DoubtfulRow = [id: number, word: string | null, sw: string | null, ...numbe
 
 /** Mends or removes a page's doubtful rows, and gives how many it removed. */
 async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tracker: Tracker): Promise<number> {
-    const removed: number[] = [];
-    const mended: SqlValue[][] = [];
-    for (const [id, word, sw, ...numbers] of rows) {
-        const key = stripKey(word ?? '');
-        const fault = wordFault(word ?? '', key);
+    const removed: string[] = [];
+    const keys: string[] = [];
+    const numbers: string[] = [];
+    for (const row of rows) {
+        const id = row[0];
+        const word = row[1] ?? '';
+        const key = stripKey(word);
+        const fault = wordFault(word, key);
         if (fault) {
             tracker.skip(fault, id);
-            removed.push(id);
-        } else if (key !== sw || numbers.some((value) => typeof value === 'string')) {
-            mended.push([id, key, ...numbers.map((value) => (typeof value === 'string' ? readNumber(value) : value))]);
+            removed.push(String(id));
+            continue;
+        }
+        if (key !== row[2]) {
+            // A key is only letters and digits, so it needs no escaping.
+            keys.push(`"${id}":"${key}"`);
+        }
+        const cells = row.slice(3);
+        if (cells.some((cell) => typeof cell === 'string')) {
+            numbers.push(
+                JSON.stringify([id, ...cells.map((cell) => (typeof cell === 'string' ? readNumber(cell) : cell))]),
+            );
         }
     }
-    if (removed.length > 0) {
-        await db.run('DELETE FROM stardict WHERE rowid IN (SELECT value FROM json_each(?))', [JSON.stringify(removed)]);
-    }
-    if (mended.length > 0) {
-        await db.run(MEND_ROWS, [JSON.stringify(mended)]);
+    for (const [sql, json] of [
+        [REMOVE_ROWS, `[${removed}]`],
+        [MEND_KEYS, `{${keys}}`],
+        [MEND_NUMBERS, `[${numbers}]`],
+    ]) {
+        if (json.length > 2) {
+            await db.run(sql, [json]);
+        }
     }
     return removed.length;
 }
