@@ -52,3 +52,17 @@ export async function dictionaryOf(rows) {
     }
     return openSqlite(path, { readonly: true });
 }
+
+/** What importing the content gives: its summary and rows, or its failure and the files left behind. */
+export async function importResult(content, change) {
+    const { outcome, files, path } = await importContent(content, change);
+    if (outcome.kind === 'failed') {
+        return { failure: outcome.failure, files };
+    }
+    const db = openSqlite(path, { readonly: true });
+    const rows = await db.all(`SELECT sw, ${COLUMNS} FROM stardict ORDER BY rowid`);
+    const schema = await db.all('SELECT type, name FROM sqlite_master');
+    await db.close();
+    const filled = rows.map((row) => Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)));
+    return { ...outcome.summary, rows: filled, schema, files };
+}

@@ -1,0 +1,78 @@
+import { copyFileSync, cpSync, mkdirSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { openShelf } from '@/importing/shelf';
+import { migrateAppDatabase } from '@/storage/app-database';
+
+import manifest from '../../assets/sample.json';
+import { folderAt } from '../../scripts/node/files';
+import { openSqlite } from '../../scripts/node/sqlite';
+import { scratchFolder } from './scratch';
+
+// A shelf on real files, whose every call to a file, a database or the store first passes `rig.beforeCall`.
+
+export function createRig(copyOf) {
+    const root = scratchFolder();
+    const dictionaries = join(root, 'dictionaries');
+    mkdirSync(dictionaries);
+    if (copyOf) {
+        cpSync(copyOf.root, root, { recursive: true });
+    }
+    const connections = [];
+
+    function connect(path) {
+        connections.push(openSqlite(path));
+        return connections.at(-1);
+    }
+
+    /** The object with its methods watched, and so on for the connections and handles that they give. */
+    function watched(target) {
+        const wrap =
+            (name, method) =>
+            async (...args) => {
+                await rig.beforeCall(name);
+                const result = await method(...args);
+                return result?.close || result?.finish ? watched(result) : result;
+            };
+        return Object.fromEntries(
+            Object.entries(target).map(([name, value]) => [
+                name,
+                typeof value === 'function' ? wrap(name, value) : value,
+            ]),
+        );
+    }
+
+    const rig = {
+        root,
+        items: new Map(copyOf?.items),
+        beforeCall: async (name) => {},
+        watched,
+        /** Each file of the dictionaries folder, with its bytes. */
+        files: () =>
+            Object.fromEntries(
+                readdirSync(dictionaries).map((name) => [name, readFileSync(join(dictionaries, name), 'latin1')]),
+            ),
+        /** Ends the running app, if any, as the system would. */
+        end: () => Promise.all(connections.splice(0).map((db) => db.close())),
+        async launch({ sampleName = manifest.fileName, limits } = {}) {
+            await rig.end();
+            rig.appDb = connect(join(root, 'app.db'));
+            await migrateAppDatabase(rig.appDb);
+            return openShelf({
+                appDb: watched(rig.appDb),
+                folder: watched({ ...folderAt(dictionaries, connect), limits }),
+                store: watched({
+                    getItem: (key) => rig.items.get(key) ?? null,
+                    setItem: (key, value) => void rig.items.set(key, value),
+                }),
+                sample: watched({
+                    fileName: sampleName,
+                    entryCount: manifest.entryCount,
+                    install: () =>
+                        copyFileSync(join(__dirname, '../../assets/sample.db'), join(dictionaries, sampleName)),
+                }),
+            });
+        },
+    };
+    return rig;
+}
