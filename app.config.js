@@ -23,7 +23,9 @@ const permission = (name) => `android.permission.${name}`;
 
 /** The build-time settings, which the app reads through expo-constants. */
 function buildSettings(variantName) {
-    const { AI_ENDPOINT: aiEndpoint = '', AI_MODEL: aiModel = '', SUPPORT_EMAIL: supportEmail = '' } = process.env;
+    const aiEndpoint = process.env.AI_ENDPOINT ?? '';
+    const aiModel = process.env.AI_MODEL ?? '';
+    const supportEmail = process.env.SUPPORT_EMAIL ?? '';
     if (aiEndpoint) {
         const schemes = variantName === 'development' ? ['https:', 'http:'] : ['https:'];
         const url = URL.canParse(aiEndpoint) ? new URL(aiEndpoint) : null;
@@ -56,7 +58,7 @@ module.exports = () => {
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
         icon: './assets/icons/icon.png',
-        locales: { en: named(variant.en), zh: named(variant.zh) },
+        locales: { en: named(variant.en), 'zh-Hans': named(variant.zh) },
         ios: {
             bundleIdentifier: id,
             infoPlist: { CFBundleAllowMixedLocalizations: true, ITSAppUsesNonExemptEncryption: false },
