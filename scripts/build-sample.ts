@@ -13,7 +13,7 @@ import { join, resolve } from 'node:path';
 
 import { runImport } from '@/importing/import-job';
 
-import { fileAt, folderAt } from './node/files';
+import { fileAt, folderAt, userPath } from './node/files';
 import { openSqlite } from './node/sqlite';
 import { writeSampleRows } from './sample/sample-rows';
 
@@ -48,7 +48,7 @@ async function convert(source: string, folder: string, fileName: string): Promis
 }
 
 async function main(ecdict: string | undefined): Promise<void> {
-    const source = ecdict ? resolve(process.env.INIT_CWD ?? '.', ecdict) : join(ROOT, 'assets/sample.csv');
+    const source = ecdict ? userPath(ecdict) : join(ROOT, 'assets/sample.csv');
     const code = CODE_FOLDERS.flatMap((folder) =>
         readdirSync(join(ROOT, folder))
             .filter((name) => /(?<!\.test)\.ts$/.test(name))

@@ -1,8 +1,7 @@
-import { resolve } from 'node:path';
-
 import { CommandError } from './dict/command-error';
 import { importCommand } from './dict/import-command';
 import { queryCommand } from './dict/query-command';
+import { userPath } from './node/files';
 
 // The dict command: the app's own import and lookup, on a computer.
 
@@ -12,9 +11,6 @@ const USAGE = `Usage:
   npm run -s dict -- suggest DB [--json] [PREFIX…]   list suggestions
 
 With no query, each line of standard input is one.`;
-
-/** npm runs scripts in the project's folder; paths mean the folder where the user typed them. */
-const userPath = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
 
 /** Headwords such as "-gate" start with a hyphen, so all but the two options are operands, with or without `--`. */
 function operandsOf(args: string[]): string[] {

@@ -1,11 +1,14 @@
 import { open, rm, stat, statfs } from 'node:fs/promises';
-import { basename, join } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 
 import type { DictionaryFolder, PickedFile } from '@/models/files';
 import type { SqlDatabase } from '@/models/sql';
 import { COMPANION_SUFFIXES } from '@/models/sql';
 
 // The file interfaces over Node's file system.
+
+/** npm runs scripts in the project's folder; paths mean the folder where the user typed them. */
+export const userPath = (path: string): string => resolve(process.env.INIT_CWD ?? '.', path);
 
 /** A file to import. A pipe has no size and is read in order. */
 export async function fileAt(path: string): Promise<PickedFile> {

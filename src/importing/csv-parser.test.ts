@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createCsvParser, MAX_ROW_BYTES } from '@/importing/csv-parser';
 import { failureOf } from '@/importing/import-error';

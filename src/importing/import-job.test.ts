@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
 import { importResult } from '../../test/support/dictionary';
