@@ -24,5 +24,8 @@ export function namedBases(translation: string): string[] {
 
 /** The bases that the rows link to the entry or that its translation names, most frequent first. */
 export async function findBases(db: SqlDatabase, { word, translation }: Entry): Promise<Base[]> {
-    return db.all<Base>(BASES, [word, JSON.stringify(namedBases(translation ?? '')), word]);
+    const bases = await db.all<Base>(BASES, [word, JSON.stringify(namedBases(translation ?? '')), word]);
+    // Links ignore case, but "went" is a form of "go" and not of "GO" as well.
+    const names = bases.map((base) => base.word.toLowerCase());
+    return bases.filter((_, place) => names.indexOf(names[place]) === place);
 }
