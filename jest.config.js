@@ -17,7 +17,8 @@ const phone = (platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
     resolver: '<rootDir>/test/support/resolver.js',
-    setupFiles: ['<rootDir>/test/support/native-modules.ts'],
+    globalSetup: '<rootDir>/test/support/interface-styles.js',
+    setupFiles: ['<rootDir>/test/support/native-modules.ts', '<rootDir>/test/support/interface-modules.ts'],
     moduleNameMapper,
     transformIgnorePatterns: [
         `/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|${ES_MODULES})`,

@@ -1,5 +1,6 @@
 import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { i18n } from 'i18next';
@@ -71,7 +72,7 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
         i18n: { language },
     } = useTranslation();
     useEffect(() => declareLanguage(language), [language]);
-    const [startUp, retry] = useStartUp(useCallback(() => openSession(translator), [translator]));
+    const startUp = useStartUp(useCallback(() => openSession(translator), [translator]));
 
     useEffect(() => {
         if (startUp.state !== 'starting') {
@@ -83,8 +84,11 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
         return null;
     }
     if (startUp.state === 'failed') {
+        // Only a reload lets go of what the failed start had opened.
         const help = t(Platform.OS === 'web' ? 'app.notStartedHelpWeb' : 'app.notStartedHelp');
-        return <Breakdown title={t('app.notStarted')} help={help} error={startUp.error} onRetry={retry} />;
+        return (
+            <Breakdown title={t('app.notStarted')} help={help} error={startUp.error} onRetry={() => reloadAppAsync()} />
+        );
     }
     const { services, queryClient, history, aiEnabled } = startUp.value;
     return (

@@ -22,9 +22,13 @@ export default function GlossedRows({ rows, rowTestID, onOpen }: Props): ReactNo
                     onPress={() => onOpen(word)}
                     className="flex-row flex-wrap items-center gap-x-3 px-3.5 py-3 active:bg-line"
                 >
-                    <Text className="shrink text-title font-semibold text-ink">{word}</Text>
+                    <Text className="min-w-0 shrink text-title font-semibold text-ink">{word}</Text>
                     {gloss ? (
-                        <Text lang="zh-Hans" numberOfLines={1} className="grow basis-40 text-body text-ink-quiet">
+                        <Text
+                            lang="zh-Hans"
+                            numberOfLines={1}
+                            className="min-w-0 grow basis-40 text-body text-ink-quiet"
+                        >
                             {gloss}
                         </Text>
                     ) : null}

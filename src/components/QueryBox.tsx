@@ -45,7 +45,8 @@ export default function QueryBox({ initialText, hasText, onChange, onSubmit }: P
                 cursorColor={palette.brand}
                 defaultValue={initialText}
                 autoFocus={initialText === ''}
-                selectTextOnFocus={hasText}
+                // Never on while typing: Android would select all at the next layout, and a key would wipe it.
+                selectTextOnFocus={hasText && !isFocused}
                 autoCapitalize="none"
                 autoComplete="off"
                 autoCorrect={false}

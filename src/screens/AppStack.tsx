@@ -64,7 +64,11 @@ export default function AppStack(): ReactNode {
 
     const shared: OptionsOf = ({ navigation }) => ({
         headerTitleAlign: 'center',
-        headerTitleStyle: { fontSize: 17, fontWeight: '600' },
+        headerTitleStyle: {
+            fontFamily: Platform.select({ android: 'sans-serif', default: 'System' }),
+            fontSize: 17,
+            fontWeight: '600',
+        },
         headerShadowVisible: false,
         headerTintColor: theme.colors.text,
         headerBackButtonDisplayMode: 'minimal',

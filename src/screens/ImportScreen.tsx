@@ -10,6 +10,7 @@ import Message from '@/components/ui/Message';
 import Page from '@/components/ui/Page';
 import { useNotify } from '@/context/notice-context';
 import { useServices } from '@/context/services-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useShelf } from '@/hooks/use-shelf';
 import { reasonOf } from '@/i18n/dictionary-text';
 import type { ImportFailure } from '@/models/import';
@@ -20,15 +21,17 @@ import type { ScreenProps } from './routes';
 
 function ImportFailed({ name, failure }: { name: string; failure: ImportFailure }): ReactNode {
     const { t } = useTranslation();
+    const reason = reasonOf(failure, t);
+    useAnnouncement(reason);
     if (failure.reason === 'cancelled') {
-        return <Message icon="block" title={reasonOf(failure, t)} help={t('job.untouched')} />;
+        return <Message isSilent icon="block" title={reason} help={t('job.untouched')} />;
     }
     return (
         <>
-            <Message icon="error-outline" tone="danger" title={t('job.failed')} help={name} />
+            <Message isSilent icon="error-outline" tone="danger" title={t('job.failed')} help={name} />
             <Card>
                 <Text selectable role="alert" className="text-title text-ink">
-                    {reasonOf(failure, t)}
+                    {reason}
                 </Text>
                 <Text className="text-caption text-ink-quiet">{t('job.untouched')}</Text>
             </Card>

@@ -1,13 +1,13 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, type ScrollView } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import DictionaryLabel from '@/components/DictionaryLabel';
 import Matches from '@/components/Matches';
 import QueryBox from '@/components/QueryBox';
 import RecentChips from '@/components/RecentChips';
 import Suggestions from '@/components/Suggestions';
+import KeyboardSpacer from '@/components/ui/KeyboardSpacer';
 import Message from '@/components/ui/Message';
 import Page from '@/components/ui/Page';
 import Row from '@/components/ui/Row';
@@ -39,7 +39,7 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
     }, [list]);
 
     return (
-        <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+        <>
             <QueryBox
                 key={preset.serial}
                 initialText={preset.text}
@@ -58,7 +58,13 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
                 ) : null}
                 <RecentChips queries={queries} onRepeat={repeat} onRemove={forget} />
                 {!shown && queries.length === 0 ? (
-                    <Message icon="translate" tone="brand" title={t('search.welcome')} help={t('search.welcomeHelp')} />
+                    <Message
+                        isSilent
+                        icon="translate"
+                        tone="brand"
+                        title={t('search.welcome')}
+                        help={t('search.welcomeHelp')}
+                    />
                 ) : null}
                 {!shown && hasOnlySample ? (
                     <RowGroup>
@@ -71,7 +77,8 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
                     </RowGroup>
                 ) : null}
             </Page>
-        </KeyboardAvoidingView>
+            <KeyboardSpacer />
+        </>
     );
 }
 

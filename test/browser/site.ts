@@ -33,6 +33,8 @@ export default async function openSite() {
         AI_MODEL: 'loopback',
         SUPPORT_EMAIL: 'support@example.com',
     });
+    // The tests run in processes of their own.
+    process.env.SITE_FOLDER = folder;
     const server = await serveExport(folder, PORT, answerChat);
     return server.close;
 }

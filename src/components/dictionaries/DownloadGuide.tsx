@@ -21,7 +21,7 @@ export default function DownloadGuide(): ReactNode {
                     {STEPS.map((step, index) => (
                         <View key={step} className="flex-row gap-3">
                             <Text className="text-body font-semibold text-brand">{index + 1}</Text>
-                            <Text selectable className="flex-1 text-body text-ink">
+                            <Text selectable className="min-w-0 flex-1 text-body text-ink">
                                 {t(`dictionaries.guideSteps.${step}`)}
                             </Text>
                         </View>

@@ -30,7 +30,7 @@ export default function ImportProgressPanel({ job, onCancel }: { job: RunningJob
                 </Text>
                 <ProgressBar label={stage} fraction={fraction} />
                 <View className="flex-row gap-3">
-                    <Text role="status" className="flex-1 text-body text-ink-soft">
+                    <Text role="status" className="min-w-0 flex-1 text-body text-ink-soft">
                         {stage}
                     </Text>
                     {fraction === null ? null : <Text className="text-body text-ink-quiet">{`${percent}%`}</Text>}

@@ -52,7 +52,12 @@ export default function Definitions({ language, senses }: Props): ReactNode {
                                 {part && run.length > 1 ? (
                                     <Text className="min-w-3 text-body text-ink-quiet">{index + 1}</Text>
                                 ) : null}
-                                <Text selectable lang={tag} accessibilityLanguage={tag} className={`flex-1 ${look}`}>
+                                <Text
+                                    selectable
+                                    lang={tag}
+                                    accessibilityLanguage={tag}
+                                    className={`min-w-0 flex-1 ${look}`}
+                                >
                                     {field ? <Text className="text-ink-quiet">{`[${field}] `}</Text> : null}
                                     {text}
                                 </Text>

@@ -28,8 +28,8 @@ export default function FormsTable({ forms, onOpen }: { forms: WordForm[]; onOpe
                         className="flex-row items-center gap-1 py-2.5 pr-2 pl-3.5 active:bg-line"
                     >
                         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-                            <Text className="shrink text-body text-ink-quiet">{t(`entry.form.${kind}`)}</Text>
-                            <Text className="shrink text-title font-medium text-brand">{word}</Text>
+                            <Text className="min-w-0 shrink text-body text-ink-quiet">{t(`entry.form.${kind}`)}</Text>
+                            <Text className="min-w-0 shrink text-title font-medium text-brand">{word}</Text>
                         </View>
                         <Icon name="chevron-right" />
                     </Pressable>

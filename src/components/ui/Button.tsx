@@ -41,7 +41,7 @@ export default function Button({ label, onPress, variant = 'soft', icon, disable
         >
             {busy ? <ActivityIndicator aria-hidden color={palette[look.tone]} /> : null}
             {icon && !busy ? <Icon name={icon} size={20} tone={look.tone} /> : null}
-            <Text className={`shrink text-center text-body font-semibold ${look.text}`}>{label}</Text>
+            <Text className={`min-w-0 shrink text-center text-body font-semibold ${look.text}`}>{label}</Text>
         </Pressable>
     );
 }

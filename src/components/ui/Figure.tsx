@@ -13,7 +13,7 @@ export default function Figure({ label, value, detail }: Props): ReactNode {
                 <Text className="text-body text-ink-soft">{label}</Text>
                 {detail ? <Text className="text-caption text-ink-quiet">{detail}</Text> : null}
             </View>
-            <Text className="shrink text-body font-semibold text-ink" style={{ fontVariant: ['tabular-nums'] }}>
+            <Text className="min-w-0 shrink text-body font-semibold text-ink" style={{ fontVariant: ['tabular-nums'] }}>
                 {value}
             </Text>
         </View>

@@ -8,17 +8,24 @@ import Icon, { type IconName } from './Icon';
 
 // An empty, finished or failed state: what happened, and what to do next.
 
-type Props = PropsWithChildren<{ icon: IconName; tone?: keyof Palette; title: string; help?: string }>;
+type Props = PropsWithChildren<{
+    icon: IconName;
+    tone?: keyof Palette;
+    title: string;
+    help?: string;
+    /** For a message that is no news, and must not talk over the focused control. */
+    isSilent?: boolean;
+}>;
 
 /** A centred message, which screen readers announce. Its children are its actions. */
-export default function Message({ icon, tone, title, help, children }: Props): ReactNode {
-    useAnnouncement(title);
+export default function Message({ icon, tone, title, help, isSilent, children }: Props): ReactNode {
+    useAnnouncement(isSilent ? null : title);
     return (
         <View className="items-center gap-2 px-2 pt-4">
             <View className="mb-1 h-16 w-16 items-center justify-center rounded-pill bg-surface">
                 <Icon name={icon} size={32} tone={tone} />
             </View>
-            <View role="status" className="w-full gap-1.5">
+            <View role={isSilent ? undefined : 'status'} className="w-full gap-1.5">
                 <Text role="heading" aria-level={2} className="text-center text-heading font-semibold text-ink">
                     {title}
                 </Text>

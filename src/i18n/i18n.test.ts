@@ -1,0 +1,54 @@
+import { bytesOf, reasonOf, summaryOf } from './dictionary-text';
+import { en } from './en/messages';
+import { createTranslator } from './i18n';
+import { zh } from './zh/messages';
+
+jest.mock('expo-localization', () => ({}));
+
+// As on Hermes.
+const { PluralRules } = Intl;
+beforeAll(() => delete Intl.PluralRules);
+afterAll(() => Object.assign(Intl, { PluralRules }));
+
+const flatten = (node, path = '') =>
+    typeof node === 'string'
+        ? [[path, node]]
+        : Object.entries(node).flatMap(([key, child]) => flatten(child, path ? `${path}.${key}` : key));
+
+const valuesByKey = (messages) =>
+    Object.fromEntries(flatten(messages).map(([key, text]) => [key, (text.match(/(?<={{)\w+/g) ?? []).sort()]));
+
+test('both languages have the same keys, which take the same values', () => {
+    expect(valuesByKey(zh)).toEqual(valuesByKey(en));
+});
+
+test('nothing in the Chinese interface is left in English but names and units', () => {
+    const withoutChinese = flatten(zh).filter(([, text]) => !/\p{Script=Han}/u.test(text));
+    const words = withoutChinese.flatMap(([, text]) => text.replace(/{{.*?}}/g, '').match(/[a-z]+/gi) ?? []);
+    expect(words.sort()).toEqual(['CSV', 'GRE', 'KB', 'MB', 'SQLite']);
+});
+
+test.each([
+    ['en', 1, 'a.csv · 1 entry'],
+    ['en', 0, 'a.csv · 0 entries'],
+    ['en', 770_607, 'a.csv · 770,607 entries'],
+    ['zh', 1, 'a.csv · 1 个词条'],
+    ['zh', 770_607, 'a.csv · 770,607 个词条'],
+])('%s counts %i without plural rules', (language, entryCount, text) => {
+    expect(summaryOf({ sourceType: 'csv', name: 'a.csv', entryCount }, createTranslator(language).t)).toBe(text);
+});
+
+test.each([
+    [0, null, '0 KB'],
+    [1, 4200, '1 KB of 5 KB'],
+    [1_250_000, 65_933_428, '1.3 MB of 65.9 MB'],
+    [2_000_000, null, '2.0 MB'],
+])('%i bytes of %p read "%s"', (bytes, totalBytes, text) => {
+    expect(bytesOf({ bytes, totalBytes }, createTranslator('en').t)).toBe(text);
+});
+
+test("the user's own text is not taken for a template", () => {
+    const { t } = createTranslator('en');
+    const detail = '$t(app.name) {{reason}} <b>&$&';
+    expect(reasonOf({ reason: 'unexpected', detail }, t)).toBe(`The import failed: ${detail}`);
+});

@@ -1,0 +1,139 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import {
+    answerSheet,
+    expectWords,
+    goBack,
+    holdSql,
+    installDictionary,
+    launch,
+    openDictionaries,
+    openEntry,
+    press,
+    relaunch,
+    settle,
+    stack,
+    startImport,
+    wordsOf,
+} from '../support/app';
+import { databaseOf, numberedCsv } from '../support/fixtures';
+import { surroundings } from '../support/surroundings';
+import { importedFiles, phone } from '../support/phone';
+
+// The Dictionaries screen and the import's progress screen.
+
+async function launchToDictionaries() {
+    await launch();
+    openDictionaries();
+}
+
+async function startHeldImport() {
+    const hold = holdSql((sql) => /CREATE INDEX/.test(sql));
+    await startImport('words.csv', numberedCsv(50));
+    await hold.reached;
+    await screen.findByText('Building indexes');
+    return hold;
+}
+
+test('a newcomer is told which file to get, until one is installed', async () => {
+    await launchToDictionaries();
+    expect(screen.getByText(/^Download ecdict\.csv/)).toBeOnTheScreen();
+    expect(screen.getByText(/ecdict\.mini\.csv is only a preview/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Delete/ })).not.toBeOnTheScreen();
+    expect(screen.queryByText(/browser/)).not.toBeOnTheScreen();
+
+    const database = databaseOf("CREATE TABLE stardict (word, translation); INSERT INTO stardict VALUES ('one', '一')");
+    await startImport('one.db', database, 'Import SQLite');
+    await press('Back to Dictionaries');
+    expect(screen.getByRole('radio', { name: /^one\.db, 1 entry, SQLite · \w+ \d+, \d{4}$/ })).not.toBeChecked();
+    expect(screen.queryByText(/^Download ecdict\.csv/)).not.toBeOnTheScreen();
+});
+
+test('cancelling the picker changes nothing', async () => {
+    await launchToDictionaries();
+    await press('Import CSV');
+    await settle();
+    expect(stack().length).toBe(2);
+});
+
+test('an import goes on, with the screen awake, while the user looks words up', async () => {
+    await launchToDictionaries();
+    const hold = await startHeldImport();
+    expect(screen.getByRole('progressbar').props.accessibilityValue?.now).toBeUndefined();
+
+    goBack();
+    expect(screen.getByRole('button', { name: 'Import CSV' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Import SQLite' })).toBeDisabled();
+    goBack();
+    await openEntry('hello');
+    expect(surroundings.wakeLocks.size).toBe(1);
+
+    goBack();
+    openDictionaries();
+    await press('words.csv, Building indexes');
+    hold.release();
+    await screen.findByText('Dictionary ready');
+    await waitFor(() => expect(surroundings.wakeLocks.size).toBe(0));
+});
+
+test('the result of an import that ended unseen can still be read', async () => {
+    await launchToDictionaries();
+    const hold = await startHeldImport();
+    goBack();
+    hold.release();
+    await press('Result of the last import');
+    await screen.findByRole('button', { name: 'Use this dictionary' });
+});
+
+test('an import cut short by the system is listed as failed, and can be deleted', async () => {
+    await launchToDictionaries();
+    await startHeldImport();
+    await relaunch();
+    openDictionaries();
+    expect(screen.getByRole('radio', { name: /^words\.csv, The app was closed/ })).toBeDisabled();
+    await press('Delete words.csv');
+    await answerSheet('Delete');
+    await expectWords('dictionary-row', ['Built-in sample']);
+});
+
+test('too little space is refused with its figures', async () => {
+    await launchToDictionaries();
+    phone.freeBytes = 1000;
+    await startImport('words.csv', numberedCsv(500));
+    await screen.findByText(/^Not enough storage\. This import needs \d+ MB, and \d+ MB is free\.$/);
+});
+
+test('a swipe asks first, and Cancel keeps the dictionary', async () => {
+    await launch();
+    await installDictionary('words.csv', numberedCsv(3));
+    openDictionaries();
+    const swipe = () => act(() => void screen.UNSAFE_getByType(Swipeable).props.onSwipeableWillOpen('left'));
+
+    swipe();
+    await answerSheet('Cancel');
+    await settle();
+    expect(wordsOf('dictionary-row')).toEqual(['Built-in sample', 'words.csv']);
+    expect(importedFiles()).toHaveLength(1);
+
+    swipe();
+    await answerSheet('Delete');
+    await expectWords('dictionary-row', ['Built-in sample']);
+});
+
+test('a choice or a delete that cannot be saved is shown, and nothing changes', async () => {
+    await launch();
+    await installDictionary('words.csv', numberedCsv(3));
+    openDictionaries();
+    phone.items.set = () => {
+        throw new Error('disk full');
+    };
+    phone.beforeCall = () => Promise.reject(new Error('database or disk is full'));
+
+    fireEvent.press(screen.getByRole('radio', { name: /^Built-in sample/ }));
+    await screen.findByText("Couldn't switch dictionary");
+    await press('Delete words.csv');
+    await answerSheet('Delete');
+    await screen.findByText("Couldn't delete the dictionary");
+    expect(screen.getByRole('radio', { name: /^words\.csv/ })).toBeChecked();
+});

@@ -1,0 +1,235 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { rmSync, writeFileSync } from 'node:fs';
+import { AccessibilityInfo } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import { makeMutable } from 'react-native-reanimated';
+
+import * as suggestions from '@/lookup/suggest';
+
+import {
+    expectEntry,
+    expectWords,
+    goBack,
+    holdSql,
+    installDictionary,
+    launch,
+    openDictionaries,
+    openEntry,
+    press,
+    quit,
+    relaunch,
+    search,
+    settle,
+    stack,
+    type,
+    visit,
+    wordsOf,
+} from '../support/app';
+import { dictionaryPath, importedFiles, phone } from '../support/phone';
+
+// The Search screen: typing, results, history and switching dictionary.
+
+const FRUIT = 'word,translation\napple,n. 苹果\napricot,n. 杏\nbanana,n. 香蕉\n';
+const box = () => screen.getByTestId('query-input');
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('the box', () => {
+    test('is focused at launch and leaves a pinyin keyboard alone', async () => {
+        await launch();
+        type('fang qi');
+        expect(box().props).toMatchObject({ autoFocus: true, autoCorrect: false, defaultValue: '' });
+        expect(box().props.value).toBeUndefined();
+        expect(box().props.maxLength).toBeUndefined();
+    });
+
+    test('selects its old text on focus, but never while it is typed in', async () => {
+        await launch();
+        fireEvent(box(), 'focus');
+        type('h');
+        expect(box().props.selectTextOnFocus).toBe(false);
+        fireEvent(box(), 'blur');
+        expect(box().props.selectTextOnFocus).toBe(true);
+    });
+
+    test('keeps the list clear of the keyboard', async () => {
+        jest.mocked(useReanimatedKeyboardAnimation).mockReturnValue({ height: makeMutable(-300) });
+        await launch();
+        expect(screen.getByTestId('keyboard-spacer')).toHaveStyle({ height: 300 });
+    });
+
+    test('runs no search when empty, and asks for a word when given only punctuation', async () => {
+        await launch();
+        search('   ');
+        await settle();
+        expect(screen.queryByText('Enter a word')).not.toBeOnTheScreen();
+        search('?!');
+        await screen.findByText('Enter a word');
+        await press('Clear');
+        expect(screen.queryByText('Enter a word')).not.toBeOnTheScreen();
+    });
+});
+
+describe('suggestions', () => {
+    test('are fetched once typing pauses, and announced', async () => {
+        const suggest = jest.spyOn(suggestions, 'suggest');
+        await launch();
+        ['l', 'lo', 'longti'].forEach(type);
+        await expectWords('suggestion', ['longtime']);
+        expect(suggest.mock.calls.map(([, text]) => text)).toEqual(['longti']);
+        await settle();
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 suggestion');
+    });
+
+    test('open on a tap, once for a double tap, and are as they were after Back', async () => {
+        await launch();
+        type('hell');
+        const [hello] = await screen.findAllByTestId('suggestion');
+        const before = wordsOf('suggestion');
+        fireEvent.press(hello);
+        fireEvent.press(hello);
+        await expectEntry('hello');
+        fireEvent.press(hello);
+        await settle();
+        expect(stack().length).toBe(2);
+        goBack();
+        expect(wordsOf('suggestion')).toEqual(before);
+        expect(wordsOf('recent-chip')).toEqual(['hello']);
+    });
+
+    test('never appear for text that has since changed', async () => {
+        await launch();
+        const slow = holdSql();
+        type('hell');
+        await slow.reached;
+        type('longti');
+        await settle();
+        slow.release();
+        expect((await screen.findAllByTestId('suggestion')).length).toBe(1);
+        await settle();
+        expect(wordsOf('suggestion')).toEqual(['longtime']);
+        expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['1 suggestion']]);
+    });
+});
+
+describe('results', () => {
+    test('a slow lookup is dropped once the user types on', async () => {
+        await launch();
+        const slow = holdSql();
+        search('hello');
+        await slow.reached;
+        type('longti');
+        slow.release();
+        await expectWords('suggestion', ['longtime']);
+        expect(stack().length).toBe(1);
+        expect(wordsOf('recent-chip')).toEqual([]);
+    });
+
+    test('a guess is no result until it is tapped', async () => {
+        await launch();
+        search('abandn');
+        await screen.findByText('No matching word');
+        expect(wordsOf('guess-chip')[0]).toBe('abandon');
+        expect(wordsOf('recent-chip')).toEqual([]);
+        await press('abandon');
+        await expectEntry('abandon');
+        goBack();
+        await expectWords('recent-chip', ['abandon']);
+    });
+
+    test('Chinese input lists English words, and Back returns to the list', async () => {
+        await launch();
+        search('放弃');
+        await screen.findByRole('heading', { name: 'English words' });
+        const rows = wordsOf('result-row');
+        await press(/^abandon,/);
+        await expectEntry('abandon');
+        goBack();
+        expect(wordsOf('result-row')).toEqual(rows);
+        expect(wordsOf('recent-chip')).toEqual(['放弃']);
+    });
+
+    test("the previous dictionary's words go when another is chosen", async () => {
+        await launch();
+        await installDictionary('fruit.csv', FRUIT);
+        search('ap');
+        await expectWords('result-row', ['apple', 'apricot']);
+        openDictionaries();
+        await press(/^Built-in sample/, 'radio');
+        await screen.findByRole('radio', { name: /^Built-in sample/, checked: true });
+        goBack();
+        expect(wordsOf('result-row')).toEqual([]);
+        await screen.findAllByTestId('suggestion');
+        expect(wordsOf('suggestion')).not.toContain('apricot');
+    });
+
+    test.each([
+        ['damaged', (path) => writeFileSync(path, 'not a database '.repeat(500))],
+        ['missing', (path) => rmSync(path)],
+    ])('a %s dictionary file gets a message and a way to Dictionaries', async (_, spoil) => {
+        await launch();
+        await installDictionary('fruit.csv', FRUIT);
+        quit();
+        spoil(dictionaryPath(importedFiles()[0]));
+        await launch();
+        type('app');
+        await screen.findByText("This dictionary can't be read");
+        search('apple');
+        await settle();
+        await press('Open Dictionaries', 'link');
+        await press(/^Built-in sample/, 'radio');
+        goBack();
+        await screen.findByText(/^Built-in sample · /);
+        await openEntry('hello');
+    });
+
+    test('a fault in the code reaches the error screen, whose retry starts afresh', async () => {
+        jest.spyOn(console, 'error').mockImplementation(() => {});
+        jest.spyOn(suggestions, 'suggest').mockRejectedValueOnce(new TypeError('a fault'));
+        await launch();
+        type('hell');
+        await screen.findByText('Something went wrong');
+        await press('Try again');
+        await openEntry('hello');
+    });
+});
+
+describe('history', () => {
+    test('keeps the normalised query across a restart, and a tap repeats it', async () => {
+        await launch();
+        search('  Long   TIME ');
+        await expectWords('recent-chip', ['long time']);
+        await relaunch();
+        await press('long time');
+        await expectWords('result-row', ['longtime']);
+        expect(box().props.defaultValue).toBe('long time');
+    });
+
+    test("a long press, or a screen reader's action, removes a chip", async () => {
+        await launch();
+        await visit('go', 'run', 'hello');
+        await expectWords('recent-chip', ['hello', 'run', 'go']);
+        act(() =>
+            fireGestureHandler(getByGestureTestId('hold run'), [
+                { state: State.BEGAN },
+                { state: State.ACTIVE },
+                { state: State.END },
+            ]),
+        );
+        fireEvent(screen.getByRole('button', { name: 'go' }), 'accessibilityAction');
+        await expectWords('recent-chip', ['hello']);
+        await relaunch();
+        expect(wordsOf('recent-chip')).toEqual(['hello']);
+    });
+
+    test('a save that fails is shown, and the entry still opens', async () => {
+        await launch();
+        jest.spyOn(phone.items, 'set').mockImplementation(() => {
+            throw new Error('disk full');
+        });
+        await openEntry('hello');
+        await screen.findByText("Couldn't save the search history");
+    });
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+
+import {
+    answerSheet,
+    expectWords,
+    goBack,
+    launch,
+    openEntry,
+    openSettings,
+    press,
+    relaunch,
+    settle,
+    show,
+    visit,
+    wordsOf,
+} from '../support/app';
+import { surroundings } from '../support/surroundings';
+import { phone } from '../support/phone';
+
+// Settings, About, the language and start-up.
+
+const aiSwitch = () => screen.getByRole('switch', { name: 'AI explanations' });
+
+async function launchToSettings() {
+    await launch();
+    openSettings();
+}
+
+test('history is cleared only after a confirmation', async () => {
+    await launch();
+    await visit('hello');
+    for (const [answer, chips] of [
+        ['Cancel', ['hello']],
+        ['Clear history', []],
+    ]) {
+        openSettings();
+        await press('Clear search history');
+        await answerSheet(answer);
+        await settle();
+        goBack();
+        await expectWords('recent-chip', chips);
+    }
+    await relaunch();
+    expect(wordsOf('recent-chip')).toEqual([]);
+});
+
+test.each([
+    ['zh', '输入英文或中文'],
+    ['fr', 'English or Chinese'],
+])('the first launch on a "%s" device reads "%s"', async (language, placeholder) => {
+    surroundings.language = language;
+    await launch();
+    expect(screen.getByPlaceholderText(placeholder)).toBeOnTheScreen();
+});
+
+test('the language and the AI switch apply at once and outlast a restart', async () => {
+    await launchToSettings();
+    fireEvent.press(screen.getByText('AI explanations'));
+    await press('中文', 'radio');
+    await screen.findByText('界面语言');
+
+    await relaunch();
+    await openEntry('abandon');
+    for (const text of ['高考', '四级', '六级', '考研', '托福', '牛津核心词', '过去分词', '及物动词']) {
+        expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    goBack();
+    openSettings();
+    expect(screen.getByRole('switch', { name: 'AI 讲解' })).not.toBeChecked();
+});
+
+test('a setting that cannot be saved is taken back, with a notice', async () => {
+    await launchToSettings();
+    phone.items.set = () => {
+        throw new Error('disk full');
+    };
+    fireEvent(aiSwitch(), 'valueChange', false);
+    await press('中文', 'radio');
+    await screen.findByText("Couldn't save the setting");
+    expect(aiSwitch()).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
+});
+
+test('Feedback opens the mail app, or shows the address where there is none', async () => {
+    await launchToSettings();
+    openURL.mockRejectedValue(new Error('No Activity found to handle Intent'));
+    await press(/^Feedback/);
+    expect(openURL).toHaveBeenCalledWith('mailto:support@example.com?subject=Handy%20Dictionary%201.2.3');
+    await screen.findByText('No mail app opened. You can write to support@example.com');
+});
+
+test('Feedback says so when the build has no address', async () => {
+    surroundings.build.supportEmail = null;
+    await launchToSettings();
+    expect(screen.getByRole('button', { name: 'Feedback, This build has no support address.' })).toBeDisabled();
+});
+
+test("About gives the version, ECDICT's credit and licence, and the sample's source", async () => {
+    await launchToSettings();
+    await press('About');
+    for (const text of ['Version 1.2.3', /skywind3000\) and its contributors/, /hereby granted/, /language model/]) {
+        expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+});
+
+describe('start-up', () => {
+    test.each([
+        ['nonsense', () => '{"not": ['],
+        ['an error', () => Promise.reject(new Error('Row too big to fit into CursorWindow'))],
+    ])('goes on when stored settings and history give %s', async (_, read) => {
+        phone.items.get = read;
+        await launch();
+        expect(screen.getByText(/^Built-in sample · /)).toBeOnTheScreen();
+        await visit('hello');
+        await expectWords('recent-chip', ['hello']);
+    });
+
+    test('offers a retry when the storage cannot be opened', async () => {
+        phone.beforeCall = () => Promise.reject(new Error('disk I/O error'));
+        const reload = jest.fn();
+        globalThis.expo.reloadAppAsync = reload;
+        show();
+        await screen.findByText("The dictionary couldn't start");
+        await settle();
+        expect(hideSplashScreen).toHaveBeenCalled();
+
+        await press('Try again');
+        expect(reload).toHaveBeenCalled();
+        phone.beforeCall = async () => {};
+        await relaunch();
+        await openEntry('hello');
+    });
+});
