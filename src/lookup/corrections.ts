@@ -1,19 +1,17 @@
 import type { SqlDatabase } from '@/models/sql';
 
 import { type Candidate, rankCorrections } from './rank-corrections';
-import { RARE_RANK, TRANSLATED } from './rows';
+import { TRANSLATED } from './rows';
 import { SKELETON_LETTERS, skeletonsOf } from './skeleton';
 import { dropsOf, slipsOf, swapsOf } from './slips';
 
 // Corrected spellings: SQL gathers the candidates in one statement, and rankCorrections orders them.
 
 /** The work grows with the length, and a longer run of letters is no attempt at a word. */
-const MAX_KEY_LETTERS = 32;
+const MAX_KEY_LETTERS = 28;
 const MAX_SOUND_ALIKES = 200;
 /** A shorter skeleton is two edits from too many words to tell anything. */
 const MIN_LONG_SKELETON_LETTERS = 4;
-/** "Much commoner" is at least this many times as frequent. */
-const COMMONER_BY = 4;
 
 /**
  * Headwords a slip away anywhere in the dictionary, then the likeliest core words that sound about the same:
@@ -41,21 +39,16 @@ const CANDIDATES = `
                 * iif(unicode(sw) = unicode(typed), 1, 20)
             LIMIT ${MAX_SOUND_ALIKES}))`;
 
-const COMMONER = `
-    SELECT word, sw, rarity FROM json_each(?) slip CROSS JOIN dict_words ON sw = slip.value WHERE rarity <= ?`;
+/** The strip key of a phrase, split around the part where the slip may be. */
+export type PhraseKey = [before: string, suspect: string, after: string];
 
 function isCorrectable(key: string): boolean {
     return key.length <= MAX_KEY_LETTERS && /[a-z].*[a-z]/.test(key);
 }
 
-function slipsAround(key: string): string[] {
-    return isCorrectable(key) ? [key, ...slipsOf(key)] : [];
-}
-
-/** The headwords that either key may be a misspelling of, with repeats. Only the word's is matched by sound. */
-export async function findCandidates(db: SqlDatabase, wordKey: string, phraseKey = ''): Promise<Candidate[]> {
-    const typed = isCorrectable(wordKey) ? wordKey : '';
-    const slips = [...slipsAround(typed), ...new Set(swapsOf(typed).flatMap(swapsOf)), ...slipsAround(phraseKey)];
+/** The headwords with one of these keys, or that `typed` may be a misspelling of. Some come twice. */
+async function findCandidates(db: SqlDatabase, typed: string, keys: string[] = []): Promise<Candidate[]> {
+    const slips = typed ? [typed, ...slipsOf(typed), ...new Set(swapsOf(typed).flatMap(swapsOf)), ...keys] : keys;
     if (slips.length === 0) {
         return [];
     }
@@ -73,29 +66,18 @@ export async function findCandidates(db: SqlDatabase, wordKey: string, phraseKey
     return JSON.parse(candidates) as Candidate[];
 }
 
-/** Corrections, likeliest first, of a word's strip key and of the whole phrase's. Either key may be empty. */
+/** Corrections, likeliest first, of a word's strip key (which may be empty) and of the phrase around it. */
 export async function correct(
     db: SqlDatabase,
     wordKey: string,
-    phraseKey = '',
+    [before, suspect, after]: PhraseKey = ['', '', ''],
 ): Promise<{ words: string[]; phrases: string[] }> {
-    const candidates = await findCandidates(db, wordKey, phraseKey);
-    const phraseSlips = new Set(slipsAround(phraseKey));
-    const phrases = candidates.filter(([, key]) => phraseSlips.has(key));
-    return { words: wordKey ? rankCorrections(wordKey, candidates) : [], phrases: rankCorrections(phraseKey, phrases) };
-}
-
-/** The much commoner words that are one slip from a rare headword, likeliest first. */
-export async function findCommoner(db: SqlDatabase, key: string, corpusRank: number | null): Promise<string[]> {
-    if (!isCorrectable(key)) {
-        return [];
-    }
-    const rows = await db.all<{ word: string; sw: string; rarity: number }>(COMMONER, [
-        JSON.stringify(slipsOf(key)),
-        Math.min((corpusRank ?? Infinity) / COMMONER_BY, RARE_RANK),
-    ]);
-    return rankCorrections(
-        key,
-        rows.map(({ word, sw, rarity }) => [word, sw, rarity]),
-    );
+    const typed = isCorrectable(wordKey) ? wordKey : '';
+    const phraseSlips = isCorrectable(suspect) ? slipsOf(suspect).map((slip) => before + slip + after) : [];
+    const candidates = await findCandidates(db, typed, phraseSlips);
+    const phrases = candidates.filter(([, key]) => phraseSlips.includes(key));
+    return {
+        words: typed ? rankCorrections(typed, candidates) : [],
+        phrases: rankCorrections(before + suspect + after, phrases),
+    };
 }

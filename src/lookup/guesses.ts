@@ -1,6 +1,6 @@
 import type { SqlDatabase } from '@/models/sql';
 
-import { correct } from './corrections';
+import { correct, type PhraseKey } from './corrections';
 import { stripKey, unaccent } from './keys';
 import { MAX_GUESSES } from './rank-corrections';
 import { distinct, findReadings } from './readings';
@@ -9,7 +9,7 @@ import { withoutClitic } from './stems';
 // "Did you mean" for a query that is no headword: base forms, the words of a pasted run, and corrections.
 
 /** The letters of "21st" and "1920s" are no word. */
-const NUMBER_ENDING = /(\d)(?:st|nd|rd|th|'?s)\b/g;
+const NUMBER_ENDING = /(\b\d+)(?:st|nd|rd|th|'?s)\b/g;
 /** From the first letter to the last: the query without the quotes, marks or numbers around it. */
 const BARE = /[a-z](?:.*[a-z])?/;
 /** A run of letters, with its inner hyphens and apostrophes. */
@@ -22,6 +22,13 @@ const MAX_WHOLE_READINGS = 2;
 
 function partsOf(word: string): string[] {
     return withoutClitic(word).split('-');
+}
+
+/** The slip is in the phrase's one unknown word. With none or several, it may be anywhere. */
+function splitAround(phrase: string, unknowns: string[]): PhraseKey {
+    const suspect = unknowns.length === 1 ? unknowns[0] : phrase;
+    const at = phrase.indexOf(suspect);
+    return [stripKey(phrase.slice(0, at)), stripKey(suspect), stripKey(phrase.slice(at + suspect.length))];
 }
 
 /** Of too many words, keeps the first and the longest, which are the ones that a reader stumbles on. */
@@ -52,9 +59,10 @@ export async function guess(db: SqlDatabase, query: string, respelt: boolean): P
         return whole;
     }
     const pieces = words.flatMap((word) => (headwordOf(word) ? word : partsOf(word)));
-    const unknown = respelt ? undefined : pieces.find((piece) => !headwordOf(piece));
-    const phraseKey = PHRASE.test(bare) && !respelt && whole.length === 0 ? stripKey(bare) : '';
-    const corrected = await correct(db, stripKey(unknown ?? ''), phraseKey);
+    const unknowns = respelt ? [] : pieces.filter((piece) => !headwordOf(piece));
+    const [unknown] = unknowns;
+    const mayBePhrase = PHRASE.test(bare) && !respelt && whole.length === 0;
+    const corrected = await correct(db, stripKey(unknown ?? ''), mayBePhrase ? splitAround(bare, unknowns) : undefined);
     const leading = distinct([...whole, corrected.phrases[0]]);
     const rest = distinct(pieces.map((piece) => (piece === unknown ? corrected.words[0] : headwordOf(piece))));
     const worthwhile = rest.filter(

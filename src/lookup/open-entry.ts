@@ -2,7 +2,7 @@ import type { LookupResult, WordForm } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
 import { type Base, findBases } from './bases';
-import { findCommoner } from './corrections';
+import { findCommoner } from './commoner';
 import { describeEntry } from './entry-detail';
 import type { Match } from './matches';
 import { type MeaningRow, RARE_RANK, toList } from './rows';

@@ -11,7 +11,7 @@ const RULES: [RegExp, string][] = [
     [/ph|v/g, 'f'],
     [/t?ch|t(?=i[aou])|s?c(?=[eiy])|z/g, 's'],
     [/dg|j/g, 'g'],
-    [/x/g, 'ks'],
+    [/xs?/g, 'ks'],
     [/c[kq]?|q/g, 'k'],
     [/\b[eiouy]/g, 'a'],
     [/\B(?:gh|[aeiouyhw])+|\d+/g, ''],

@@ -31,3 +31,14 @@ export function slipsOf(text: string, letters = ALPHABET): string[] {
     }
     return slips;
 }
+
+/** Whether `other` is among the slips of `text`. */
+export function isSlipOf(text: string, other: string): boolean {
+    let at = 0;
+    while (at < text.length && text[at] === other[at]) {
+        at++;
+    }
+    const [left, right] = [text.slice(at), other.slice(at)];
+    const swapped = left.length > 1 && left[1] + left[0] + left.slice(2) === right;
+    return text !== other && (swapped || left.slice(1) === right || [left, left.slice(1)].includes(right.slice(1)));
+}
