@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { hasChinese, normalise, readInput, stripKey } from './keys';
 import { skeletonsOf } from './skeleton';

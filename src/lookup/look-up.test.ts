@@ -73,6 +73,7 @@ describe('the three steps', () => {
     test('opening a word that is not stored takes the usual steps', async () => {
         expect(await openHeadword(db, 'long  Time.')).toEqual(await lookUp(db, 'long time.'));
         expect((await openHeadword(db, '?')).kind).toBe('invalid');
+        expect((await openHeadword(db, 'x'.repeat(9999))).query).toBe('x'.repeat(64));
     });
 });
 

@@ -40,7 +40,9 @@ async function resolve(db: SqlDatabase, spelling: string): Promise<LookupResult>
     if (hit) {
         return openEntry(db, query, hit, [...sameKey, ...exact]);
     }
-    return LETTER_OR_DIGIT.test(query) ? resolveMiss(db, query, key, sameKey) : { query, guesses: [], kind: 'invalid' };
+    // Only a supposed headword gets here uncut or with no letter.
+    const searchable = LETTER_OR_DIGIT.test(query) && readInput(spelling) === tidy(spelling);
+    return searchable ? resolveMiss(db, query, key, sameKey) : lookUp(db, spelling);
 }
 
 /** Looks up what the user typed, cut to 64 characters. An exact hit takes at most three statements, a miss five. */

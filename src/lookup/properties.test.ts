@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { referenceFor } from '../../scripts/bench/lookup-reference';

@@ -51,7 +51,7 @@ const LITERAL_BREAK = new RegExp(
     `(?:\\\\r)?\\\\n(?= {3}| *(?:${CODE}\\.|pl\\.|[nvasr] |\\[|[a-z]*[\\u3400-\\u9fff]))`,
     'g',
 );
-const HARD_WRAP = / *\r?\n {3,}/g;
+const HARD_WRAP = /\r?\n {3,}/g;
 
 function linesOf(text: string): string[] {
     return text
