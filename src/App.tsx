@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createHttpNoteService } from '@/ai/http-note-service';
+import { fromEcdict } from '@/assets/sample.json';
 import Breakdown from '@/components/Breakdown';
 import ErrorBoundary from '@/components/ErrorBoundary';
 import { HistoryProvider } from '@/context/history-context';
@@ -57,6 +58,7 @@ async function openSession(translator: i18n): Promise<Session> {
             noteService,
             supportEmail,
             version,
+            isSampleFromEcdict: fromEcdict,
             pickFile,
             watchOffline,
         },

@@ -9,6 +9,9 @@ import Page from './ui/Page';
 
 // A whole screen for an error that stopped the app.
 
+/** The room that other screens give to their header. */
+const HEADER_HEIGHT = 56;
+
 type Props = { title: string; help: string; error: unknown; onRetry(): void };
 
 /** What went wrong, a retry, and the error's own words to quote in feedback. */
@@ -16,7 +19,7 @@ export default function Breakdown({ title, help, error, onRetry }: Props): React
     const { t } = useTranslation();
     const { top } = useSafeAreaInsets();
     return (
-        <View className="flex-1 bg-canvas pt-16" style={{ marginTop: top }}>
+        <View className="flex-1 bg-canvas" style={{ paddingTop: top + HEADER_HEIGHT }}>
             <Page>
                 <Message icon="error-outline" tone="danger" title={title} help={help} />
                 <Button variant="filled" label={t('app.retry')} onPress={onRetry} />

@@ -22,7 +22,7 @@ export default function DictionaryLabel({ active, onPress }: { active: Dictionar
             className="min-h-11 flex-row items-center gap-1.5 px-5 py-1 active:opacity-60"
         >
             <Icon name="menu-book" size={16} />
-            <Text testID="dictionary-label" className="min-w-0 shrink text-caption text-ink-quiet">
+            <Text testID="dictionary-label" numberOfLines={2} className="min-w-0 shrink text-caption text-ink-quiet">
                 {summary}
             </Text>
             <Icon name="chevron-right" size={18} />

@@ -1,20 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Glossed } from '@/models/lookup';
 
 import GlossedRows from './GlossedRows';
+import Row from './ui/Row';
+import RowGroup from './ui/RowGroup';
 
 // The headwords that start with what has been typed.
 
-/** The suggestions, or a line saying that a search may still find something. */
-export default function Suggestions({ rows, onPick }: { rows: Glossed[]; onPick(word: string): void }): ReactNode {
+type Props = { rows: Glossed[]; onPick(word: string): void; onSearch(): void };
+
+/** The suggestions. Without any it offers the search, which also knows misspellings and Chinese. */
+export default function Suggestions({ rows, onPick, onSearch }: Props): ReactNode {
     const { t } = useTranslation();
     useAnnouncement(t('search.suggestions', { count: rows.length }));
     if (rows.length === 0) {
-        return <Text className="px-1 text-body text-ink-quiet">{t('search.noSuggestions')}</Text>;
+        return (
+            <RowGroup>
+                <Row icon="search" label={t('search.anyway')} detail={t('search.anywayHelp')} onPress={onSearch} />
+            </RowGroup>
+        );
     }
     return <GlossedRows rows={rows} rowTestID="suggestion" onOpen={onPick} />;
 }

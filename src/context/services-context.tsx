@@ -20,6 +20,8 @@ export type Services = {
     noteService: AiNoteService | null;
     supportEmail: string | null;
     version: string;
+    /** Whether the sample is ECDICT's exam vocabulary, as in a store build, or the small model-written one. */
+    isSampleFromEcdict: boolean;
     pickFile(): Promise<PickedFile | null>;
     watchOffline(listener: (offline: boolean) => void): () => void;
 };

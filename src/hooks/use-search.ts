@@ -11,7 +11,7 @@ import { useSuggestions } from './use-suggestions';
 type Search = {
     /** Text that was put into the box, not typed. `serial` changes each time. */
     preset: { text: string; serial: number };
-    hasText: boolean;
+    text: string;
     shown: InexactAnswer | { kind: 'suggestions'; rows: Glossed[] } | null;
     type(text: string): void;
     submit(text: string): void;
@@ -56,7 +56,7 @@ export function useSearch(open: (answer: Answer | null) => void): Search {
 
     return {
         preset,
-        hasText: text !== '',
+        text,
         shown: shown(),
         type(typed) {
             lookup.abandon();

@@ -15,7 +15,7 @@ import { ECDICT_LICENCE } from '@/models/ecdict-licence';
 /** The About screen. */
 export default function AboutScreen(): ReactNode {
     const { t } = useTranslation();
-    const { version } = useServices();
+    const { version, isSampleFromEcdict } = useServices();
     return (
         <Page>
             <View className="gap-1 px-2 pt-2">
@@ -31,7 +31,9 @@ export default function AboutScreen(): ReactNode {
                 <RowGroup>
                     <View className="gap-3 p-3.5">
                         <Text className="text-body text-ink">{t('about.ecdict')}</Text>
-                        <Text className="text-body text-ink">{t('about.sample')}</Text>
+                        <Text className="text-body text-ink">
+                            {t(isSampleFromEcdict ? 'about.ecdictSample' : 'about.writtenSample')}
+                        </Text>
                     </View>
                     <EcdictLink />
                 </RowGroup>

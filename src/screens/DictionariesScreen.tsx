@@ -46,8 +46,12 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
         if (!file) {
             return;
         }
-        void shelf.importFile(file, button);
+        const ended = shelf.importFile(file, button);
         openImport();
+        await ended;
+        if (navigation.getState().routes.at(-1)?.name !== 'Import') {
+            notify(shelf.getState().job?.state === 'imported' ? 'importReady' : 'importFailed');
+        }
     }
 
     async function askToDelete({ id, name }: Dictionary): Promise<void> {
@@ -66,17 +70,15 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
             <Section title={t('dictionaries.installed')}>
                 <View className="gap-2.5">
                     <View role="radiogroup" aria-label={t('dictionaries.installed')} className="gap-2.5">
-                        {dictionaries
-                            .filter(({ status }) => status !== 'importing')
-                            .map((dictionary) => (
-                                <DictionaryCard
-                                    key={dictionary.id}
-                                    dictionary={dictionary}
-                                    isActive={dictionary.id === activeId}
-                                    onActivate={() => shelf.activate(dictionary.id).catch(() => notify('notActivated'))}
-                                    onDelete={() => askToDelete(dictionary)}
-                                />
-                            ))}
+                        {dictionaries.map((dictionary) => (
+                            <DictionaryCard
+                                key={dictionary.id}
+                                dictionary={dictionary}
+                                isActive={dictionary.id === activeId}
+                                onActivate={() => shelf.activate(dictionary.id).catch(() => notify('notActivated'))}
+                                onDelete={() => askToDelete(dictionary)}
+                            />
+                        ))}
                     </View>
                     <RunningImport onPress={openImport} />
                 </View>
@@ -100,7 +102,7 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                     ) : null}
                 </View>
             </Section>
-            {hasImport ? null : <DownloadGuide />}
+            {hasImport || isRunning ? null : <DownloadGuide />}
         </Page>
     );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, type ScrollView } from 'react-native';
+import { Keyboard, Platform, type ScrollView } from 'react-native';
 
 import DictionaryLabel from '@/components/DictionaryLabel';
 import Matches from '@/components/Matches';
@@ -29,7 +29,7 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
     const active = useShelf((state) => state.active);
     const hasOnlySample = useShelf((state) => state.dictionaries.length === 1);
     const { queries, forget } = useHistory();
-    const { preset, hasText, shown, type, submit, repeat, accept, follow } = useSearch(useShowAnswer());
+    const { preset, text, shown, type, submit, repeat, accept, follow } = useSearch(useShowAnswer());
 
     // A new list is read from its top.
     const page = useRef<ScrollView>(null);
@@ -43,7 +43,7 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
             <QueryBox
                 key={preset.serial}
                 initialText={preset.text}
-                hasText={hasText}
+                hasText={text !== ''}
                 onChange={type}
                 onSubmit={submit}
             />
@@ -52,7 +52,16 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
                 keyboardDismissMode={KEYBOARD_DISMISS_MODE}
                 lead={<DictionaryLabel active={active} onPress={onOpenDictionaries} />}
             >
-                {shown?.kind === 'suggestions' ? <Suggestions rows={shown.rows} onPick={accept} /> : null}
+                {shown?.kind === 'suggestions' ? (
+                    <Suggestions
+                        rows={shown.rows}
+                        onPick={accept}
+                        onSearch={() => {
+                            Keyboard.dismiss();
+                            submit(text);
+                        }}
+                    />
+                ) : null}
                 {shown && shown.kind !== 'suggestions' ? (
                     <Matches answer={shown} onGuess={accept} onOpen={follow} onOpenDictionaries={onOpenDictionaries} />
                 ) : null}

@@ -77,11 +77,14 @@ test('an import goes on, with the screen awake, while the user looks words up', 
     await waitFor(() => expect(surroundings.wakeLocks.size).toBe(0));
 });
 
-test('the result of an import that ended unseen can still be read', async () => {
+test('an import that ends unseen gives a notice, and its result can still be read', async () => {
     await launchToDictionaries();
     const hold = await startHeldImport();
     goBack();
+    goBack();
     hold.release();
+    await screen.findByText('The import has finished. Choose it in Dictionaries.');
+    openDictionaries();
     await press('Result of the last import');
     await screen.findByRole('button', { name: 'Use this dictionary' });
 });

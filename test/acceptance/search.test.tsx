@@ -141,7 +141,8 @@ describe('results', () => {
 
     test('Chinese input lists English words, and Back returns to the list', async () => {
         await launch();
-        search('放弃');
+        type('放弃');
+        await press(/^Look it up/);
         await screen.findByRole('heading', { name: 'English words' });
         const rows = wordsOf('result-row');
         await press(/^abandon,/);

@@ -21,7 +21,12 @@ import { phone } from '../support/phone';
 
 // Settings, About, the language and start-up.
 
-const aiSwitch = () => screen.getByRole('switch', { name: 'AI explanations' });
+/** The native switch's state, found by its native label. Android calls the value `on`. */
+function isSwitchedOn(label) {
+    const { accessibilityLabel, on, value } = screen.getByLabelText(label).props;
+    expect(accessibilityLabel).toBe(label);
+    return on ?? value;
+}
 
 async function launchToSettings() {
     await launch();
@@ -57,7 +62,7 @@ test.each([
 
 test('the language and the AI switch apply at once and outlast a restart', async () => {
     await launchToSettings();
-    fireEvent.press(screen.getByText('AI explanations'));
+    fireEvent.press(screen.getByText('AI notes'));
     await press('中文', 'radio');
     await screen.findByText('界面语言');
 
@@ -68,7 +73,7 @@ test('the language and the AI switch apply at once and outlast a restart', async
     }
     goBack();
     openSettings();
-    expect(screen.getByRole('switch', { name: 'AI 讲解' })).not.toBeChecked();
+    expect(isSwitchedOn('AI 讲解')).toBe(false);
 });
 
 test('a setting that cannot be saved is taken back, with a notice', async () => {
@@ -76,10 +81,10 @@ test('a setting that cannot be saved is taken back, with a notice', async () => 
     phone.items.set = () => {
         throw new Error('disk full');
     };
-    fireEvent(aiSwitch(), 'valueChange', false);
+    fireEvent(screen.getByLabelText('AI notes'), 'valueChange', false);
     await press('中文', 'radio');
     await screen.findByText("Couldn't save the setting");
-    expect(aiSwitch()).toBeChecked();
+    expect(isSwitchedOn('AI notes')).toBe(true);
     expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
 });
 

@@ -17,7 +17,7 @@ export async function launch(page) {
 
 export async function search(page, query) {
     await shown(page, 'query-input').fill(query);
-    await page.keyboard.press('Enter');
+    await shown(page, 'query-input').press('Enter');
 }
 
 export async function openEntry(page, word) {

@@ -99,12 +99,21 @@ test('the next word can be typed straight over the last', async ({ page }) => {
     await expect(shown(page, 'query-input')).toHaveValue('run');
 });
 
+test('the keyboard alone works links, buttons and radios', async ({ page }) => {
+    await search(page, 'qzxqzx');
+    await page.getByRole('link', { name: 'Open Dictionaries' }).press('Enter');
+    await button(page, 'Back').press('Enter');
+    await shown(page, 'open-settings').press('Space');
+    await page.getByRole('radio', { name: '中文' }).press('Enter');
+    await expect(text(page, '界面语言')).toBeVisible();
+});
+
 test('the AI switch takes a tap on itself or on its row', async ({ page }) => {
     await shown(page, 'open-settings').click();
-    const toggle = page.getByRole('switch', { name: 'AI explanations' });
+    const toggle = page.getByRole('switch', { name: 'AI notes' });
     await toggle.click();
     await expect(toggle).not.toBeChecked();
-    await text(page, 'AI explanations').click();
+    await text(page, 'AI notes').click();
     await expect(toggle).toBeChecked();
 });
 

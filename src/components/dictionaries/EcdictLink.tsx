@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Icon from '@/components/ui/Icon';
+import { linkProps } from '@/components/ui/link-props';
 import Row from '@/components/ui/Row';
 import { useNotify } from '@/context/notice-context';
 
@@ -16,11 +17,10 @@ export default function EcdictLink(): ReactNode {
     const notify = useNotify();
     return (
         <Row
-            role="link"
             label={t('about.website')}
             detail={ADDRESS}
             end={<Icon name="open-in-new" size={20} tone="brand" />}
-            onPress={() => openURL(`https://${ADDRESS}`).catch(() => notify('linkNotOpened'))}
+            {...linkProps(() => openURL(`https://${ADDRESS}`).catch(() => notify('linkNotOpened')))}
         />
     );
 }

@@ -13,6 +13,8 @@ type Props = {
     children(isSwiped: boolean): ReactNode;
 };
 
+const NEVER = 10_000;
+
 function renderBin(): ReactNode {
     return (
         <View className="w-22 items-center justify-center">
@@ -35,6 +37,8 @@ export default function SwipeToDelete({ onSwipe, children }: Props): ReactNode {
         <View className={`overflow-hidden rounded-card ${isSwiped ? 'bg-danger' : 'bg-surface'}`}>
             <Swipeable
                 ref={swipeable}
+                // A drag to the right is left to iOS, where it goes back.
+                dragOffsetFromLeftEdge={NEVER}
                 renderRightActions={renderBin}
                 onSwipeableOpenStartDrag={() => setSwiped(true)}
                 onSwipeableWillOpen={ask}

@@ -12,8 +12,8 @@ import { colourOfPart } from '@/styles/part-colours';
 type Run = { part: PartOfSpeech | null; senses: Sense[] };
 
 const LANGUAGES = {
-    chinese: { tag: 'zh-Hans', text: 'text-title text-ink' },
-    english: { tag: 'en', text: 'text-body text-ink-soft' },
+    chinese: { tag: 'zh-Hans', size: 'text-title', colour: 'text-ink' },
+    english: { tag: 'en', size: 'text-body', colour: 'text-ink-soft' },
 };
 
 /** Gathers neighbouring senses of one part, keeping the dictionary's order. */
@@ -36,7 +36,7 @@ export default function Definitions({ language, senses }: Props): ReactNode {
     if (senses.length === 0) {
         return null;
     }
-    const { tag, text: look } = LANGUAGES[language];
+    const { tag, size, colour } = LANGUAGES[language];
     return (
         <Section title={t(`entry.${language}`)}>
             <Card>
@@ -50,13 +50,17 @@ export default function Definitions({ language, senses }: Props): ReactNode {
                         {run.map(({ field, text }, index) => (
                             <View key={index} className="flex-row gap-2">
                                 {part && run.length > 1 ? (
-                                    <Text className="min-w-3 text-body text-ink-quiet">{index + 1}</Text>
+                                    <Text
+                                        className={`text-ink-quiet ${size} ${run.length > 9 ? 'min-w-5' : 'min-w-3'}`}
+                                    >
+                                        {index + 1}
+                                    </Text>
                                 ) : null}
                                 <Text
                                     selectable
                                     lang={tag}
                                     accessibilityLanguage={tag}
-                                    className={`min-w-0 flex-1 ${look}`}
+                                    className={`min-w-0 flex-1 ${size} ${colour}`}
                                 >
                                     {field ? <Text className="text-ink-quiet">{`[${field}] `}</Text> : null}
                                     {text}

@@ -4,6 +4,7 @@ import { ActivityIndicator, Pressable, Text } from 'react-native';
 import { usePalette, type Palette } from '@/styles/palette';
 
 import Icon, { type IconName } from './Icon';
+import { linkProps } from './link-props';
 
 // The app's buttons: filled for a screen's main action, soft for the others, and bare for a link.
 
@@ -32,11 +33,10 @@ export default function Button({ label, onPress, variant = 'soft', icon, disable
     const look = LOOKS[disabled ? 'disabled' : variant];
     return (
         <Pressable
-            role={variant === 'link' ? 'link' : 'button'}
+            {...(variant === 'link' ? linkProps(onPress) : { role: 'button', onPress })}
             aria-label={label}
             aria-busy={busy}
             disabled={disabled || busy}
-            onPress={onPress}
             className={`min-h-12 flex-row items-center justify-center gap-2 rounded-card px-3.5 py-2.5 active:opacity-70 ${look.box}`}
         >
             {busy ? <ActivityIndicator aria-hidden color={palette[look.tone]} /> : null}

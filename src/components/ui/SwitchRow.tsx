@@ -26,7 +26,8 @@ export default function SwitchRow({ label, icon, value, onChange }: Props): Reac
             label={label}
             icon={icon}
             onPress={() => onChange(!value)}
-            end={<Switch aria-label={label} value={value} onValueChange={onChange} {...colours} />}
+            // Unlike other components, Switch does not turn `aria-label` into a native label.
+            end={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} {...colours} />}
         />
     );
 }

@@ -24,6 +24,8 @@ export const en = {
         notesNotCleared: "Couldn't clear the AI notes",
         notActivated: "Couldn't switch dictionary",
         notDeleted: "Couldn't delete the dictionary",
+        importReady: 'The import has finished. Choose it in Dictionaries.',
+        importFailed: 'The import has stopped. Dictionaries says why.',
         linkNotOpened: "Couldn't open the link",
     },
     search: {
@@ -33,7 +35,8 @@ export const en = {
         labelHint: 'Opens Dictionaries',
         suggestions_one: '{{count}} suggestion',
         suggestions_other: '{{count}} suggestions',
-        noSuggestions: 'No word starts like this. Search to see similar spellings.',
+        anyway: 'Look it up',
+        anywayHelp: 'Finds near spellings, and English words for Chinese.',
         recent: 'Recent searches',
         recentHint: 'Press and hold a search to remove it.',
         remove: 'Remove from history',
@@ -91,7 +94,7 @@ export const en = {
         limits: 'A browser holds up to {{importedDictionaries}} imported dictionaries, and takes SQLite files up to {{megabytes, number}} MB. The phone app has no such limits.',
         guide: 'Get the full dictionary',
         guideSteps: {
-            download: 'Download ecdict.csv (66 MB, 770,000 entries) from the ECDICT project. It is free.',
+            download: 'Download ecdict.csv (66\u00a0MB, 770,000 entries) from the ECDICT project. It is free.',
             import: 'Choose Import CSV and pick the file.',
         },
         guideMore:
@@ -105,7 +108,7 @@ export const en = {
         megabytes: '{{size, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} MB',
         share: '{{done}} of {{total}}',
         cancelling: 'Cancelling…',
-        stay: 'You can look words up meanwhile, but keep the app open.',
+        stay: 'Keep the app open. You can still look words up.',
         imported: 'Dictionary ready',
         entries: 'Entries imported',
         skipped: 'Rows skipped',
@@ -119,8 +122,8 @@ export const en = {
     settings: {
         title: 'Settings',
         lookup: 'Lookup',
-        ai: 'AI explanations',
-        aiHelp: 'AI explanations are the only feature that uses the internet, and only when you ask for one.',
+        ai: 'AI notes',
+        aiHelp: 'AI notes are the only feature that uses the internet, and only when you ask for one.',
         language: 'Interface language',
         data: 'On this device',
         clearHistory: 'Clear search history',
@@ -138,7 +141,9 @@ export const en = {
         promise: 'No account, no ads and no tracking. Words are looked up on this device.',
         data: 'Dictionary data',
         ecdict: 'Made for ECDICT, the open English–Chinese dictionary by Linwei (skywind3000) and its contributors.',
-        sample: "The small built-in sample was written for this app by a language model. Its tags, stars and word forms follow ECDICT's.",
+        ecdictSample: "The built-in sample is ECDICT's own exam and everyday vocabulary.",
+        writtenSample:
+            "The built-in sample was written for this app by a language model. Its tags, stars and word forms follow ECDICT's.",
         website: 'ECDICT on GitHub',
         licence: "ECDICT's licence",
         credits: 'This app',
