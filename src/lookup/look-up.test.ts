@@ -159,6 +159,12 @@ describe('Chinese input', () => {
         expect([result.kind, wordsOf(result)]).toEqual(['chinese', words]);
     });
 
+    test('a whole sense comes before hundreds of commoner words that only contain the character', async () => {
+        const partial = Array.from({ length: 1000 }, (_, n) => ({ word: `w${n}`, translation: 'n. 工人', frq: n + 1 }));
+        const crowded = await dictionaryOf([...partial, { word: 'person', translation: 'n. 人', frq: 700 }]);
+        expect(wordsOf(await lookUp(crowded, '人')).slice(0, 3)).toEqual(['person', 'w0', 'w1']);
+    });
+
     test.each(['鲸鱼', 'T台', '橙%'])('%j finds nothing', async (query) => {
         expect(await lookUp(db, query)).toMatchObject({ kind: 'none', guesses: [] });
     });

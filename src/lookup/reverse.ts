@@ -8,6 +8,8 @@ import { chineseSenses } from './senses';
 
 // From Chinese to English: SQL shortlists the words whose translation has the term, and their senses rank them.
 
+/** `dict_senses` is in order of rank, so the search for a very common character ends before the rare words. */
+const MAX_MATCHES = 800;
 const SHORTLIST_ROWS = MAX_ROWS * 3;
 const SEARCHED_CHARACTERS = 300;
 const SENSE_ENDS = [...' \n\r,;.()]>，；、。（）'];
@@ -25,8 +27,9 @@ export const UNRANKED_RARITY = `${RARE_RANK} + 5 * rowid`;
 const SHORTLIST = `
     SELECT entry.word, substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) AS meaning, hit.rarity
     FROM (
-        SELECT word, coalesce(rank, ${UNRANKED_RARITY}) AS rarity FROM dict_senses
-        WHERE instr(senses, CAST(? AS BLOB))
+        SELECT word, rarity FROM (
+            SELECT word, senses, coalesce(rank, ${UNRANKED_RARITY}) AS rarity FROM dict_senses
+            WHERE instr(senses, CAST(? AS BLOB)) ORDER BY rowid LIMIT ${MAX_MATCHES})
         ORDER BY NOT (instr(senses, CAST(? AS BLOB)) OR instr(senses, CAST(? AS BLOB))),
             (rarity + 5000) * instr(senses, CAST(? AS BLOB))
         LIMIT ${SHORTLIST_ROWS}
@@ -67,10 +70,8 @@ export async function findByChinese(db: SqlDatabase, query: string): Promise<Glo
     const terms = query.replace(/ /g, '').split(/[^\p{L}\p{N}·-]+/u);
     const term = terms.find(hasChinese) ?? query;
     const stem = term.replace(PARTICLE, '$1');
-    // 的 ends every adjective, so only a whole sense says anything about it.
-    const needle = term === '的' ? '|的|' : stem;
     const withParticle = term === stem ? `${stem}的` : term;
-    const hits = await db.all<Hit>(SHORTLIST, [needle, `|${stem}|`, `|${withParticle}|`, stem]);
+    const hits = await db.all<Hit>(SHORTLIST, [stem, `|${stem}|`, `|${withParticle}|`, stem]);
     const scored = hits.map(({ word, meaning, rarity }) => {
         const penalty = penaltyOf(term, stem, chineseSenses(meaning), namedBases(meaning).length > 0);
         return { word, meaning, score: penalty + Math.log(rarity + 100) };
