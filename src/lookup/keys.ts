@@ -48,7 +48,21 @@ export function unaccent(text: string): string {
 
 /** The strip key: only a–z and 0–9, with accents dropped. The import calls it for every row. */
 export function stripKey(text: string): string {
-    return unaccent(text).replace(NOT_IN_KEY, '');
+    // Nearly all headwords are ASCII, where this loop takes Hermes half the time of the patterns.
+    const lower = text.toLowerCase();
+    let key = '';
+    let start = 0;
+    for (let at = 0, end = lower.length; at < end; at++) {
+        const character = lower[at];
+        if (character > '~') {
+            return unaccent(text).replace(NOT_IN_KEY, '');
+        }
+        if (character < 'a' ? character < '0' || character > '9' : character > 'z') {
+            key += lower.slice(start, at);
+            start = at + 1;
+        }
+    }
+    return start === 0 ? lower : key + lower.slice(start);
 }
 
 /** What the user typed, tidied and cut to 64 characters. */
