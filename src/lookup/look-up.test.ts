@@ -165,6 +165,19 @@ describe('Chinese input', () => {
         expect(wordsOf(await lookUp(crowded, '人')).slice(0, 3)).toEqual(['person', 'w0', 'w1']);
     });
 
+    test('everyday phrases are found by a whole sense, after the common words that list it', async () => {
+        const full = await dictionaryOf([
+            ...Array.from({ length: 20_000 }, (_, n) => ({ word: `w${n}`, translation: 'n. 词', frq: n + 1 })),
+            { word: 'tend', translation: 'v. 倾向, 照顾', frq: 900 },
+            { word: 'caretaker', translation: 'n. 照顾者', frq: 9000 },
+            { word: 'look after', translation: '目送, 照顾' },
+            { word: 'cell phone', phonetic: 'sel fəʊn', translation: 'n. 手机' },
+            { word: 'hand machine', translation: '手机' },
+        ]);
+        expect(wordsOf(await lookUp(full, '照顾'))).toEqual(['tend', 'look after', 'caretaker']);
+        expect(wordsOf(await lookUp(full, '手机'))).toEqual(['cell phone']);
+    });
+
     test.each(['鲸鱼', 'T台', '橙%'])('%j finds nothing', async (query) => {
         expect(await lookUp(db, query)).toMatchObject({ kind: 'none', guesses: [] });
     });

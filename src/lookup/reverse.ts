@@ -23,16 +23,18 @@ export const SENSES = `CAST('|' || ${SENSE_ENDS.reduce(
 /** SQL for the stand-in rank of an unranked row of `dict_senses`, which holds the likelier words first. */
 export const UNRANKED_RARITY = `${RARE_RANK} + 5 * rowid`;
 
-/** Whole senses first; among them, frequent words and those that give the sense early. */
+/** Core words, whole senses first and then those that are frequent and give the sense early; then phrases. */
 const SHORTLIST = `
     SELECT entry.word, substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) AS meaning, hit.rarity
     FROM (
-        SELECT word, rarity FROM (
+        SELECT * FROM (SELECT word, rarity FROM (
             SELECT word, senses, coalesce(rank, ${UNRANKED_RARITY}) AS rarity FROM dict_senses
             WHERE instr(senses, CAST(? AS BLOB)) ORDER BY rowid LIMIT ${MAX_MATCHES})
         ORDER BY NOT (instr(senses, CAST(? AS BLOB)) OR instr(senses, CAST(? AS BLOB))),
             (rarity + 5000) * instr(senses, CAST(? AS BLOB))
-        LIMIT ${SHORTLIST_ROWS}
+        LIMIT ${SHORTLIST_ROWS})
+        UNION ALL
+        SELECT * FROM (SELECT word, NULL FROM dict_phrases WHERE sense = ? ORDER BY length(word) LIMIT ${MAX_ROWS})
     ) hit CROSS JOIN stardict entry ON ${isHeadword('hit.word')}`;
 
 const NOTES = /\([^()]*\)|（[^（）]*）|\[[^[\]]*\]|<[^<>]*>|〈[^〈〉]*〉|^(?:[a-z]+\.[ &]*)+/g;
@@ -43,7 +45,8 @@ const PARTICLE = /(..)[的地]$/;
 /** In natural logarithms of a rank. The first three are out of any rank's reach, so they make tiers. */
 const PENALTY = { inNote: 300, partial: 200, listed: 100, extraCharacter: 0.7, particle: 0.5, field: 3, form: 3 };
 
-type Hit = { word: string; meaning: string; rarity: number };
+/** `rarity` is null for an unranked phrase. */
+type Hit = { word: string; meaning: string; rarity: number | null };
 
 /** How well the best sense fits the term. A main sense is the first of a part of speech, or the very first. */
 function penaltyOf(term: string, stem: string, senses: Sense[], isForm: boolean): number {
@@ -71,10 +74,12 @@ export async function findByChinese(db: SqlDatabase, query: string): Promise<Glo
     const term = terms.find(hasChinese) ?? query;
     const stem = term.replace(PARTICLE, '$1');
     const withParticle = term === stem ? `${stem}的` : term;
-    const hits = await db.all<Hit>(SHORTLIST, [stem, `|${stem}|`, `|${withParticle}|`, stem]);
+    const hits = await db.all<Hit>(SHORTLIST, [stem, `|${stem}|`, `|${withParticle}|`, stem, term]);
     const scored = hits.map(({ word, meaning, rarity }) => {
         const penalty = penaltyOf(term, stem, chineseSenses(meaning), namedBases(meaning).length > 0);
-        return { word, meaning, score: penalty + Math.log(rarity + 100) };
+        // A phrase may be obscure, so it never goes ahead of the common words that list the sense.
+        const tiered = rarity === null && penalty < PENALTY.listed ? penalty + PENALTY.listed : penalty;
+        return { word, meaning, score: tiered + Math.log((rarity ?? RARE_RANK) + 100) };
     });
     return toList(scored.sort((a, b) => a.score - b.score));
 }

@@ -5,11 +5,15 @@ import { normalise } from './keys';
 import { SENSES, UNRANKED_RARITY } from './reverse';
 import { MARKED, RANK, TRANSLATED } from './rows';
 import { skeletonsOf } from './skeleton';
+import { ALPHABET } from './slips';
 
 // Builds the tables that lookups need beside `stardict`. docs/lookup.md describes them.
 
 /** The most headwords that are ranked, corrected to by sound and found from Chinese, forms aside. */
 export const MAX_CORE_WORDS = 100_000;
+
+/** The most unranked phrases that are found from Chinese, shortest first. */
+const MAX_PHRASES = 50_000;
 
 /** With fewer ranked words than this, the ranks don't cover a learner's needs and unranked words count too. */
 const ENOUGH_RANKED_WORDS = 20_000;
@@ -26,6 +30,7 @@ const CREATE_TABLES = `
     CREATE TABLE dict_forms (
         form TEXT COLLATE NOCASE, base TEXT COLLATE NOCASE, PRIMARY KEY (form, base)) WITHOUT ROWID;
     CREATE TABLE dict_senses (senses BLOB NOT NULL, rank REAL, word TEXT NOT NULL, sw TEXT NOT NULL);
+    CREATE TABLE dict_phrases (sense TEXT, word TEXT, PRIMARY KEY (sense, word)) WITHOUT ROWID;
     CREATE TABLE dict_words (
         sw TEXT, word TEXT, key TEXT NOT NULL, rank REAL, rarity INTEGER NOT NULL, PRIMARY KEY (sw, word)) WITHOUT ROWID;
     CREATE TABLE dict_sounds (
@@ -65,6 +70,21 @@ const FILL_UNRANKED = `
             octet_length(replace(replace(translation, ',', ''), char(10), '')) - octet_length(translation),
             length(word)
         LIMIT ?)`;
+
+const PARTICLES = ' about after at away back by down for from in into of off on out over through to up with ';
+const LAST_WORD = `substr(word, length(rtrim(word, '${ALPHABET}')) + 1)`;
+
+/** Phrases have no ranks. The everyday ones end in a particle ("look after") or have a phonetic ("cell phone"). */
+const FILL_PHRASES = `
+    INSERT OR IGNORE INTO dict_phrases
+    SELECT sense.value, phrase.word
+    FROM (
+        SELECT word, translation FROM stardict entry
+        WHERE instr(word, ' ') AND unicode(translation) <> unicode('[') AND ${RANKED} IS NOT TRUE
+            AND (phonetic <> '' OR instr('${PARTICLES}', ' ' || ${LAST_WORD} || ' '))
+        ORDER BY length(word) LIMIT ${MAX_PHRASES}
+    ) phrase, json_each('[' || replace(json_quote(CAST(${SENSES} AS TEXT)), '|', '","') || ']') sense
+    WHERE sense.value > '~'`;
 
 const FILL_WORDS = `
     INSERT INTO dict_words
@@ -138,6 +158,7 @@ export async function buildSideTables(db: SqlDatabase, onStep: (fraction: number
         (onPause) => fillFolded(db, onPause),
         () => db.exec(FILL_FORMS),
         (onPause) => fillSenses(db, onPause),
+        () => db.exec(FILL_PHRASES),
         () => db.exec(`${FILL_WORDS}; ${INDEX_WORDS}`),
         () => db.exec(ADD_FORMS),
         (onPause) => fillSounds(db, onPause),

@@ -1,6 +1,6 @@
 // The strings that one slip of the fingers separates from a given one.
 
-const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 /** The text with one letter dropped, in every way. */
 export function dropsOf(text: string): string[] {
