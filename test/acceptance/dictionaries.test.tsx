@@ -4,6 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {
     answerSheet,
     expectWords,
+    fillKeyValueStore,
     goBack,
     holdSql,
     installDictionary,
@@ -128,9 +129,7 @@ test('a choice or a delete that cannot be saved is shown, and nothing changes', 
     await launch();
     await installDictionary('words.csv', numberedCsv(3));
     openDictionaries();
-    phone.items.set = () => {
-        throw new Error('disk full');
-    };
+    fillKeyValueStore();
     phone.beforeCall = () => Promise.reject(new Error('database or disk is full'));
 
     fireEvent.press(screen.getByRole('radio', { name: /^Built-in sample/ }));

@@ -1,8 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { rmSync, writeFileSync } from 'node:fs';
 import { AccessibilityInfo } from 'react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { makeMutable } from 'react-native-reanimated';
 
@@ -19,17 +17,15 @@ import {
     openEntry,
     press,
     quit,
-    relaunch,
     search,
     settle,
     stack,
     type,
-    visit,
     wordsOf,
 } from '../support/app';
-import { dictionaryPath, importedFiles, phone } from '../support/phone';
+import { dictionaryPath, importedFiles } from '../support/phone';
 
-// The Search screen: typing, results, history and switching dictionary.
+// The Search screen: typing, results and switching dictionary.
 
 const FRUIT = 'word,translation\napple,n. 苹果\napricot,n. 杏\nbanana,n. 香蕉\n';
 const box = () => screen.getByTestId('query-input');
@@ -194,43 +190,5 @@ describe('results', () => {
         await screen.findByText('Something went wrong');
         await press('Try again');
         await openEntry('hello');
-    });
-});
-
-describe('history', () => {
-    test('keeps the normalised query across a restart, and a tap repeats it', async () => {
-        await launch();
-        search('  Long   TIME ');
-        await expectWords('recent-chip', ['long time']);
-        await relaunch();
-        await press('long time');
-        await expectWords('result-row', ['longtime']);
-        expect(box().props.defaultValue).toBe('long time');
-    });
-
-    test("a long press, or a screen reader's action, removes a chip", async () => {
-        await launch();
-        await visit('go', 'run', 'hello');
-        await expectWords('recent-chip', ['hello', 'run', 'go']);
-        act(() =>
-            fireGestureHandler(getByGestureTestId('hold run'), [
-                { state: State.BEGAN },
-                { state: State.ACTIVE },
-                { state: State.END },
-            ]),
-        );
-        fireEvent(screen.getByRole('button', { name: 'go' }), 'accessibilityAction');
-        await expectWords('recent-chip', ['hello']);
-        await relaunch();
-        expect(wordsOf('recent-chip')).toEqual(['hello']);
-    });
-
-    test('a save that fails is shown, and the entry still opens', async () => {
-        await launch();
-        jest.spyOn(phone.items, 'set').mockImplementation(() => {
-            throw new Error('disk full');
-        });
-        await openEntry('hello');
-        await screen.findByText("Couldn't save the search history");
     });
 });

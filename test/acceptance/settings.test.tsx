@@ -5,6 +5,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import {
     answerSheet,
     expectWords,
+    fillKeyValueStore,
     goBack,
     launch,
     openEntry,
@@ -78,9 +79,7 @@ test('the language and the AI switch apply at once and outlast a restart', async
 
 test('a setting that cannot be saved is taken back, with a notice', async () => {
     await launchToSettings();
-    phone.items.set = () => {
-        throw new Error('disk full');
-    };
+    fillKeyValueStore();
     fireEvent(screen.getByLabelText('AI notes'), 'valueChange', false);
     await press('中文', 'radio');
     await screen.findByText("Couldn't save the setting");

@@ -143,3 +143,10 @@ export function holdSql(matches = () => true) {
 
 /** Long enough for the typing pause and a read, before a test asserts that something did not happen. */
 export const settle = () => pause(400);
+
+/** Makes every later save of history or a setting fail. */
+export function fillKeyValueStore() {
+    phone.items.set = () => {
+        throw new Error('disk full');
+    };
+}
