@@ -1,7 +1,7 @@
 // Plain TypeScript is tested on Node; screens and adapters under both phone presets.
 
 const moduleNameMapper = { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' };
-const ES_MODULES = '@exodus/bytes|double-metaphone';
+const ES_MODULES = '@exodus/bytes';
 
 const core = {
     displayName: 'core',
