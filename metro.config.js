@@ -1,7 +1,15 @@
+const { execFileSync } = require('node:child_process');
+
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
 
 const appConfig = require('./app.config');
+
+// Every way of bundling passes here, Xcode and Gradle included, so the sample is never stale.
+execFileSync(process.execPath, ['--require', 'tsx/cjs', 'scripts/build-sample.ts'], {
+    cwd: __dirname,
+    stdio: 'inherit',
+});
 
 const config = getDefaultConfig(__dirname);
 

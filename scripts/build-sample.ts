@@ -18,12 +18,13 @@ import { openSqlite } from './node/sqlite';
 import { writeSampleRows } from './sample/sample-rows';
 
 // Builds the bundled dictionary, assets/sample.db, through the app's own importer, unless it is up to
-// date. SAMPLE_CSV names ECDICT's CSV, to bundle its exam vocabulary in place of assets/sample.csv.
+// date. SAMPLE_CSV names ECDICT's CSV, to bundle its exam vocabulary in place of assets/sample.csv;
+// --small ignores that, for the tests.
 
 const ROOT = resolve(__dirname, '..');
 const DATABASE = join(ROOT, 'assets/sample.db');
 const MANIFEST = join(ROOT, 'assets/sample.json');
-const CODE_FOLDERS = ['src/importing', 'src/lookup', 'src/models', 'scripts/sample'];
+const CODE_FOLDERS = ['src/i18n/zh', 'src/importing', 'src/lookup', 'src/models', 'scripts/sample'];
 
 function hashOf(paths: string[]): string {
     return paths
@@ -79,7 +80,7 @@ async function main(ecdict: string | undefined): Promise<void> {
     }
 }
 
-main(process.env.SAMPLE_CSV).catch(({ message }: Error) => {
+main(process.argv.includes('--small') ? undefined : process.env.SAMPLE_CSV).catch(({ message }: Error) => {
     console.error(message);
     process.exitCode = 1;
 });

@@ -1,4 +1,4 @@
-import { chromium, type Browser, type LaunchOptions } from '@playwright/test';
+import type { LaunchOptions } from '@playwright/test';
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
@@ -8,11 +8,11 @@ import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import sirv from 'sirv';
 
-// Builds the web export, serves it on loopback and starts Chromium, for the browser tests and the benchmark.
+// Builds the web export, serves it on loopback and finds Chromium, for the browser tests and the benchmark.
 
 const PROJECT_ROOT = join(__dirname, '../..');
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const NO_BUILD_SETTINGS = { BUILD_VARIANT: '', AI_ENDPOINT: '', AI_MODEL: '', SUPPORT_EMAIL: '' };
+const NO_BUILD_SETTINGS = { BUILD_VARIANT: '', AI_ENDPOINT: '', AI_MODEL: '', SUPPORT_EMAIL: '', SAMPLE_CSV: '' };
 
 /** Options for a browser context the size of a phone. */
 export const PHONE_SCREEN = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
@@ -63,9 +63,4 @@ export function chromiumOptions(): LaunchOptions {
         throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to Chromium or Chrome.');
     }
     return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
-}
-
-/** Starts a headless Chromium. */
-export function launchChromium(): Promise<Browser> {
-    return chromium.launch(chromiumOptions());
 }

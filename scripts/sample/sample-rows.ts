@@ -1,3 +1,4 @@
+import { entry as chinese } from '@/i18n/zh/entry';
 import { parseForms } from '@/lookup/exchange';
 import { stripKey } from '@/lookup/keys';
 import { ENTRY_TABLE_COLUMNS } from '@/lookup/schema';
@@ -9,17 +10,6 @@ import { openSqlite } from '../node/sqlite';
 // Chooses the sample's rows, and adds one for each word form so that no form link is dead.
 
 const EXAM_VOCABULARY = `tag <> '' OR collins > 0 OR oxford > 0 OR frq BETWEEN 1 AND 5000 OR bnc BETWEEN 1 AND 5000`;
-
-const FORM_NAMES: Record<FormKind, string> = {
-    past: '过去式',
-    pastParticiple: '过去分词',
-    presentParticiple: '现在分词',
-    thirdPerson: '第三人称单数',
-    plural: '复数',
-    comparative: '比较级',
-    superlative: '最高级',
-    lemma: '原形',
-};
 
 /** For each form, the words that list it and what they list it as. */
 function basesByForm(entries: Pick<Entry, 'word' | 'exchange'>[]): Map<string, Map<string, FormKind[]>> {
@@ -57,7 +47,7 @@ export async function writeSampleRows(source: string, target: string, examWordsO
             continue;
         }
         const lines = [...bases].map(
-            ([base, kinds]) => `${base} 的${kinds.map((kind) => FORM_NAMES[kind]).join('、')}`,
+            ([base, kinds]) => `${base} 的${kinds.map((kind) => chinese.form[kind]).join('、')}`,
         );
         const lemma = [...bases].find(([, kinds]) => !kinds.includes('lemma'))?.[0];
         await db.run('INSERT INTO main.stardict (word, sw, translation, exchange) VALUES (?, ?, ?, ?)', [
