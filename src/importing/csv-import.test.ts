@@ -1,6 +1,6 @@
 import { INSERT_ROWS } from '@/importing/csv-rows';
 
-import { importResult } from '../../test/support/dictionary';
+import { importResult, withReads } from '../../test/support/dictionary';
 import { numberedCsv } from '../../test/support/fixtures';
 
 const CLEAN =
@@ -120,16 +120,7 @@ test('rows go in 5,000 at a time, and the file is read on while a batch is inser
         batches.push(await db.run(sql, params));
     }
     const { entries } = await importResult(numberedCsv(32_000), ({ folder, file }) => ({
-        file: {
-            ...file,
-            open: () =>
-                file
-                    .open()
-                    .then((reader) => ({
-                        ...reader,
-                        read: (...place) => reader.read(...place).finally(() => onRead()),
-                    })),
-        },
+        file: withReads(file, (read, ...place) => read(...place).finally(() => onRead())),
         folder: {
             ...folder,
             async openDatabase(name) {

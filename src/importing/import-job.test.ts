@@ -3,7 +3,7 @@ import { gzipSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
-import { importResult } from '../../test/support/dictionary';
+import { importResult, withReads } from '../../test/support/dictionary';
 import { databaseOf, numberedCsv } from '../../test/support/fixtures';
 
 const CSV = Buffer.from('word,translation,frq\npear,"n. 梨, 梨树",7310\nwalk,"v. 走\nn. 散步",358\ncafé,咖啡馆,\n');
@@ -90,23 +90,12 @@ describe('room', () => {
 
 test('reads of any length give the same rows', async () => {
     const { rows } = await importResult(CSV);
-    const trickling =
-        (most) =>
-        ({ file }) => ({
-            file: {
-                ...file,
-                open: () =>
-                    file
-                        .open()
-                        .then((reader) => ({
-                            ...reader,
-                            read: (at, length) => reader.read(at, Math.min(length, most)),
-                        })),
-            },
-        });
     for (const most of [1, 2, 7]) {
-        expect((await importResult(CSV, trickling(most))).rows).toEqual(rows);
-        expect((await importResult(ZIP, trickling(most))).rows).toEqual(rows);
+        const trickling = ({ file }) => ({
+            file: withReads(file, (read, at, length) => read(at, Math.min(length, most))),
+        });
+        expect((await importResult(CSV, trickling)).rows).toEqual(rows);
+        expect((await importResult(ZIP, trickling)).rows).toEqual(rows);
     }
 });
 

@@ -8,9 +8,6 @@ const APPLICATION_ID = 0x45434449;
 /** Raise it, with a migration, whenever the tables or the keys change. */
 const FORMAT_VERSION = 1;
 
-/** Every table and index that lookups add to a file has a name that starts with this. */
-export const SIDE_PREFIX = 'dict_';
-
 /** The columns of `stardict` in a file that the app lays out itself. */
 export const ENTRY_TABLE_COLUMNS = `
     word TEXT NOT NULL, sw TEXT NOT NULL, phonetic TEXT, definition TEXT, translation TEXT, pos TEXT,

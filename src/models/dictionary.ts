@@ -5,7 +5,7 @@ import type { ImportFailure, ImportFormat } from '@/models/import';
 export const SAMPLE_ID = 'sample';
 
 /** `deleting` marks a record whose file is being removed; the list never shows it. */
-export type DictionaryStatus = 'importing' | 'ready' | 'failed' | 'deleting';
+type DictionaryStatus = 'importing' | 'ready' | 'failed' | 'deleting';
 
 export type Dictionary = {
     id: string;

@@ -20,5 +20,3 @@ export type Entry = {
 export const TEXT_COLUMNS = ['phonetic', 'definition', 'translation', 'pos', 'tag', 'exchange'] as const;
 
 export const NUMBER_COLUMNS = ['collins', 'oxford', 'bnc', 'frq'] as const;
-
-export type NumberColumn = (typeof NUMBER_COLUMNS)[number];

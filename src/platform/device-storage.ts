@@ -15,13 +15,7 @@ export async function openDeviceStorage(): Promise<ShelfStorage> {
     // The system also empties its temporary folder in time.
     await removePickerCopies().catch(() => {});
     const appDb = await openAppDatabase();
-    try {
-        await migrateAppDatabase(appDb);
-    } catch (error) {
-        // A retry must not meet this connection and its half-done transaction.
-        await appDb.close();
-        throw error;
-    }
+    await migrateAppDatabase(appDb);
     return {
         appDb,
         folder: dictionaryFolder,

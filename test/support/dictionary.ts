@@ -13,7 +13,7 @@ import { scratchFolder } from './scratch';
 const COLUMNS = ['word', ...TEXT_COLUMNS, ...NUMBER_COLUMNS];
 
 /** The rows as a CSV in ECDICT's format. */
-export function csvOf(rows) {
+function csvOf(rows) {
     const cell = (value) =>
         `"${String(value ?? '')
             .replace(/\\/g, '\\\\')
@@ -65,4 +65,13 @@ export async function importResult(content, change) {
     await db.close();
     const filled = rows.map((row) => Object.fromEntries(Object.entries(row).filter(([, value]) => value !== null)));
     return { ...outcome.summary, rows: filled, schema, files };
+}
+
+/** The file, with its reads going through `read`, which is given the real one first. */
+export function withReads(file, read) {
+    async function open() {
+        const reader = await file.open();
+        return { ...reader, read: (offset, length) => read(reader.read, offset, length) };
+    }
+    return { ...file, open };
 }
