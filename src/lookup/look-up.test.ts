@@ -178,6 +178,11 @@ describe('Chinese input', () => {
         expect(wordsOf(await lookUp(full, '手机'))).toEqual(['cell phone']);
     });
 
+    test("a row's gloss is the line that has the term", async () => {
+        const small = await dictionaryOf([{ word: 'desert', translation: 'n. 沙漠\nvt. 遗弃, 放弃', frq: 1 }]);
+        expect((await lookUp(small, '放弃')).rows).toEqual([{ word: 'desert', gloss: 'vt. 遗弃, 放弃' }]);
+    });
+
     test.each(['鲸鱼', 'T台', '橙%'])('%j finds nothing', async (query) => {
         expect(await lookUp(db, query)).toMatchObject({ kind: 'none', guesses: [] });
     });

@@ -68,6 +68,12 @@ function penaltyOf(term: string, stem: string, senses: Sense[], isForm: boolean)
     return Math.min(PENALTY.inNote, ...penalties) + (isForm ? PENALTY.form : 0);
 }
 
+/** A row shows why it is listed: "desert" is there for its verb, not for 沙漠. */
+function matchingLines(meaning: string, stem: string): string {
+    const lines = meaning.split('\n').filter((line) => line.toLowerCase().includes(stem));
+    return lines.join('\n') || meaning;
+}
+
 /** Up to 20 English words for a normalised query with Chinese in it. Of a list of terms, the first counts. */
 export async function findByChinese(db: SqlDatabase, query: string): Promise<Glossed[]> {
     const terms = query.replace(/ /g, '').split(/[^\p{L}\p{N}·-]+/u);
@@ -79,7 +85,7 @@ export async function findByChinese(db: SqlDatabase, query: string): Promise<Glo
         const penalty = penaltyOf(term, stem, chineseSenses(meaning), namedBases(meaning).length > 0);
         // A phrase may be obscure, so it never goes ahead of the common words that list the sense.
         const tiered = rarity === null && penalty < PENALTY.listed ? penalty + PENALTY.listed : penalty;
-        return { word, meaning, score: tiered + Math.log((rarity ?? RARE_RANK) + 100) };
+        return { word, meaning: matchingLines(meaning, stem), score: tiered + Math.log((rarity ?? RARE_RANK) + 100) };
     });
     return toList(scored.sort((a, b) => a.score - b.score));
 }
