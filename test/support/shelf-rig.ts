@@ -18,12 +18,8 @@ export function createRig(copyOf) {
     if (copyOf) {
         cpSync(copyOf.root, root, { recursive: true });
     }
-    const connections = [];
-
-    function connect(path) {
-        connections.push(openSqlite(path));
-        return connections.at(-1);
-    }
+    /** What the running app has open. */
+    const opened = [];
 
     /** The object with its methods watched, and so on for the connections and handles that they give. */
     function watched(target) {
@@ -32,7 +28,12 @@ export function createRig(copyOf) {
             async (...args) => {
                 await rig.beforeCall(name);
                 const result = await method(...args);
-                return result?.close || result?.finish ? watched(result) : result;
+                const close = result?.close ?? result?.abandon;
+                if (!close) {
+                    return result;
+                }
+                opened.push(close);
+                return watched(result);
             };
         return Object.fromEntries(
             Object.entries(target).map(([name, value]) => [
@@ -53,14 +54,15 @@ export function createRig(copyOf) {
                 readdirSync(dictionaries).map((name) => [name, readFileSync(join(dictionaries, name), 'latin1')]),
             ),
         /** Ends the running app, if any, as the system would. */
-        end: () => Promise.all(connections.splice(0).map((db) => db.close())),
+        end: () => Promise.all(opened.splice(0).map((close) => close())),
         async launch({ sampleName = manifest.fileName, limits } = {}) {
             await rig.end();
-            rig.appDb = connect(join(root, 'app.db'));
+            rig.appDb = openSqlite(join(root, 'app.db'));
+            opened.push(rig.appDb.close);
             await migrateAppDatabase(rig.appDb);
             return openShelf({
                 appDb: watched(rig.appDb),
-                folder: watched({ ...folderAt(dictionaries, connect), limits }),
+                folder: watched({ ...folderAt(dictionaries, openSqlite), limits }),
                 store: watched({
                     getItem: (key) => rig.items.get(key) ?? null,
                     setItem: (key, value) => void rig.items.set(key, value),
