@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import Button from './ui/Button';
-import Message from './ui/Message';
-import Page from './ui/Page';
+import Button from '@/components/ui/Button';
+import Message from '@/components/ui/Message';
+import Page from '@/components/ui/Page';
 
 // A whole screen for an error that stopped the app.
 

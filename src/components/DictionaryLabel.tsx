@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text } from 'react-native';
 
+import Icon from '@/components/ui/Icon';
 import { summaryOf } from '@/i18n/dictionary-text';
 import type { Dictionary } from '@/models/dictionary';
-
-import Icon from './ui/Icon';
 
 // The line under the search box that names the active dictionary.
 

@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { Translation } from 'react-i18next';
 
-import Breakdown from './Breakdown';
+import Breakdown from '@/components/Breakdown';
 
 // Catches what no screen expected. Nothing is reported anywhere.
 

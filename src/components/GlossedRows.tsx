@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { Pressable, Text } from 'react-native';
 
+import RowGroup from '@/components/ui/RowGroup';
 import type { Glossed } from '@/models/lookup';
-
-import RowGroup from './ui/RowGroup';
 
 // Headwords with their one-line glosses. A row is one line, so that many fit above the keyboard.
 

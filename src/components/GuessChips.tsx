@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Chip from './ui/Chip';
-import Section from './ui/Section';
+import Chip from '@/components/ui/Chip';
+import Section from '@/components/ui/Section';
 
 // "Did you mean": words that the user may have meant, above a result.
 

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import GlossedRows from '@/components/GlossedRows';
+import GuessChips from '@/components/GuessChips';
+import Button from '@/components/ui/Button';
+import Message from '@/components/ui/Message';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { InexactAnswer } from '@/hooks/use-lookup';
-
-import GlossedRows from './GlossedRows';
-import GuessChips from './GuessChips';
-import Button from './ui/Button';
-import Message from './ui/Message';
 
 // What a lookup shows when it opens no entry: guesses, then a list or a message.
 

@@ -2,10 +2,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import Icon from '@/components/ui/Icon';
+import IconButton from '@/components/ui/IconButton';
 import { usePalette } from '@/styles/palette';
-
-import Icon from './ui/Icon';
-import IconButton from './ui/IconButton';
 
 // The search box. It is uncontrolled and has no `maxLength`, since either breaks pinyin composition on iOS.
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import Chip from './ui/Chip';
-import Section from './ui/Section';
+import Chip from '@/components/ui/Chip';
+import Section from '@/components/ui/Section';
 
 // The recent searches: a tap repeats one, and a long press removes it.
 

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import GlossedRows from '@/components/GlossedRows';
+import Row from '@/components/ui/Row';
+import RowGroup from '@/components/ui/RowGroup';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Glossed } from '@/models/lookup';
-
-import GlossedRows from './GlossedRows';
-import Row from './ui/Row';
-import RowGroup from './ui/RowGroup';
 
 // The headwords that start with what has been typed.
 

@@ -1,10 +1,9 @@
 import { createContext, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useNotify, type NoticeName } from '@/context/notice-context';
+import { useRequired } from '@/context/required-context';
+import { useServices } from '@/context/services-context';
 import { saveHistory, withQuery, type HistoryItem } from '@/storage/history-storage';
-
-import { useNotify, type NoticeName } from './notice-context';
-import { useRequired } from './required-context';
-import { useServices } from './services-context';
 
 // The recent searches. The screen shows only what has been saved, and says so when a save fails.
 

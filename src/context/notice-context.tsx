@@ -1,8 +1,7 @@
 import { createContext, use, useCallback, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 
+import { useRequired } from '@/context/required-context';
 import type { en } from '@/i18n/en/messages';
-
-import { useRequired } from './required-context';
 
 // Short messages that pass by themselves, such as a save that failed.
 

@@ -1,11 +1,10 @@
 import { createContext, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNotify } from '@/context/notice-context';
+import { useRequired } from '@/context/required-context';
+import { useServices } from '@/context/services-context';
 import { saveSetting, type UiLanguage } from '@/storage/settings-storage';
-
-import { useNotify } from './notice-context';
-import { useRequired } from './required-context';
-import { useServices } from './services-context';
 
 // The AI switch and the language. A choice that can't be saved is taken back, with a notice.
 

@@ -1,12 +1,11 @@
 import { createContext } from 'react';
 
+import { useRequired } from '@/context/required-context';
 import type { AiNoteService } from '@/models/ai-note';
 import type { FolderLimits, PickedFile } from '@/models/files';
 import type { KeyValueStore } from '@/models/key-value';
 import type { Shelf } from '@/models/shelf';
 import type { SqlDatabase } from '@/models/sql';
-
-import { useRequired } from './required-context';
 
 // What the interface needs from the device and the build, wired once at start-up.
 

@@ -2,11 +2,10 @@ import { useRef } from 'react';
 
 import { useHistory } from '@/context/history-context';
 import { useServices } from '@/context/services-context';
+import { useEscalate } from '@/hooks/use-escalate';
 import { lookUp, openHeadword } from '@/lookup/look-up';
 import type { LookupResult } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
-
-import { useEscalate } from './use-escalate';
 
 // Runs lookups on the active dictionary. Only the latest one is answered, and only searches go into history.
 

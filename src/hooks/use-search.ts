@@ -1,10 +1,9 @@
 import { useState } from 'react';
 
+import { useLookup, type Answer, type InexactAnswer } from '@/hooks/use-lookup';
+import { useShelf } from '@/hooks/use-shelf';
+import { useSuggestions } from '@/hooks/use-suggestions';
 import type { Glossed } from '@/models/lookup';
-
-import { useLookup, type Answer, type InexactAnswer } from './use-lookup';
-import { useShelf } from './use-shelf';
-import { useSuggestions } from './use-suggestions';
 
 // The state of the Search screen: what is in the box, and what is shown under it.
 

@@ -1,12 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
+import { useEscalate } from '@/hooks/use-escalate';
+import { useShelf } from '@/hooks/use-shelf';
 import { suggest } from '@/lookup/suggest';
 import type { Glossed } from '@/models/lookup';
 import type { DictionaryRead } from '@/models/shelf';
-
-import { useEscalate } from './use-escalate';
-import { useShelf } from './use-shelf';
 
 // Suggestions for what is being typed.
 

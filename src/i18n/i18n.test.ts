@@ -1,7 +1,7 @@
-import { bytesOf, reasonOf, summaryOf } from './dictionary-text';
-import { en } from './en/messages';
-import { createTranslator } from './i18n';
-import { zh } from './zh/messages';
+import { bytesOf, reasonOf, summaryOf } from '@/i18n/dictionary-text';
+import { en } from '@/i18n/en/messages';
+import { createTranslator } from '@/i18n/i18n';
+import { zh } from '@/i18n/zh/messages';
 
 jest.mock('expo-localization', () => ({}));
 

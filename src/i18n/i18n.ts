@@ -1,10 +1,9 @@
 import { getLocales } from 'expo-localization';
 import { createInstance, type i18n } from 'i18next';
 
+import { en } from '@/i18n/en/messages';
+import { zh } from '@/i18n/zh/messages';
 import type { UiLanguage } from '@/storage/settings-storage';
-
-import { en } from './en/messages';
-import { zh } from './zh/messages';
 
 // The interface's two languages.
 

@@ -1,7 +1,6 @@
+import { MEANING, type MeaningRow, RANK } from '@/lookup/rows';
 import type { Entry } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
-
-import { MEANING, type MeaningRow, RANK } from './rows';
 
 // "Form of": the words that a headword is an inflection of.
 

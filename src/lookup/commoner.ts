@@ -1,8 +1,7 @@
+import { type Candidate, rankCorrections } from '@/lookup/rank-corrections';
+import { RARE_RANK } from '@/lookup/rows';
+import { isSlipOf, slipsOf, swapsOf } from '@/lookup/slips';
 import type { SqlDatabase } from '@/models/sql';
-
-import { type Candidate, rankCorrections } from './rank-corrections';
-import { RARE_RANK } from './rows';
-import { isSlipOf, slipsOf, swapsOf } from './slips';
 
 // "Did you mean" on an exact hit: the data has misspellings such as "untill" as headwords.
 

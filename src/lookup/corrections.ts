@@ -1,9 +1,8 @@
+import { type Candidate, rankCorrections } from '@/lookup/rank-corrections';
+import { TRANSLATED } from '@/lookup/rows';
+import { SKELETON_LETTERS, skeletonsOf } from '@/lookup/skeleton';
+import { dropsOf, slipsOf, swapsOf } from '@/lookup/slips';
 import type { SqlDatabase } from '@/models/sql';
-
-import { type Candidate, rankCorrections } from './rank-corrections';
-import { TRANSLATED } from './rows';
-import { SKELETON_LETTERS, skeletonsOf } from './skeleton';
-import { dropsOf, slipsOf, swapsOf } from './slips';
 
 // Corrected spellings: SQL gathers the candidates in one statement, and rankCorrections orders them.
 

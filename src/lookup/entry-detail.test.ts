@@ -1,5 +1,5 @@
-import { describeEntry } from './entry-detail';
-import { glossOf } from './senses';
+import { describeEntry } from '@/lookup/entry-detail';
+import { glossOf } from '@/lookup/senses';
 
 const EMPTY = { phonetic: null, definition: null, translation: null, pos: null, tag: null, exchange: null };
 const detail = (fields) => describeEntry({ word: 'run', ...EMPTY, ...fields });

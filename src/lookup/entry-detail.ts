@@ -1,8 +1,7 @@
+import { parseForms } from '@/lookup/exchange';
+import { chineseSenses, englishSenses } from '@/lookup/senses';
 import type { Entry } from '@/models/entry';
 import type { EntryDetail, PartOfSpeech, PartShare } from '@/models/lookup';
-
-import { parseForms } from './exchange';
-import { chineseSenses, englishSenses } from './senses';
 
 // Makes a stored row ready to show.
 

@@ -1,10 +1,9 @@
+import { correct, type PhraseKey } from '@/lookup/corrections';
+import { stripKey, unaccent } from '@/lookup/keys';
+import { MAX_GUESSES } from '@/lookup/rank-corrections';
+import { distinct, findReadings } from '@/lookup/readings';
+import { withoutClitic } from '@/lookup/stems';
 import type { SqlDatabase } from '@/models/sql';
-
-import { correct, type PhraseKey } from './corrections';
-import { stripKey, unaccent } from './keys';
-import { MAX_GUESSES } from './rank-corrections';
-import { distinct, findReadings } from './readings';
-import { withoutClitic } from './stems';
 
 // "Did you mean" for a query that is no headword: base forms, the words of a pasted run, and corrections.
 

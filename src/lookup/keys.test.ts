@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { hasChinese, normalise, readInput, stripKey } from './keys';
-import { skeletonsOf } from './skeleton';
-import { slipCostFrom } from './slip-cost';
-import { isSlipOf, slipsOf } from './slips';
+import { hasChinese, normalise, readInput, stripKey } from '@/lookup/keys';
+import { skeletonsOf } from '@/lookup/skeleton';
+import { slipCostFrom } from '@/lookup/slip-cost';
+import { isSlipOf, slipsOf } from '@/lookup/slips';
 
 const SEEDED = { seed: 20, numRuns: 500 };
 const AWKWARD = [...'aZ9 -\t\u00a0\u00ad\u200b\u2006\u0301\u030cJİıßẞﬁ㎒ŉ´’″Σé中Ａ\u0085\0'];

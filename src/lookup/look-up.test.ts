@@ -1,8 +1,8 @@
 import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { dictionaryOf } from '../../test/support/dictionary';
 import { LOOKUP_ROWS } from '../../test/support/lookup-rows';
-import { lookUp, openHeadword } from './look-up';
-import { suggest } from './suggest';
+import { lookUp, openHeadword } from '@/lookup/look-up';
+import { suggest } from '@/lookup/suggest';
 
 const LONG_HEADWORD = LOOKUP_ROWS.find(({ word }) => word.length > 64).word;
 

@@ -1,13 +1,12 @@
+import { guess } from '@/lookup/guesses';
+import { hasChinese, normalise, readInput, stripKey, tidy } from '@/lookup/keys';
+import { findMatches, type Match } from '@/lookup/matches';
+import { openEntry } from '@/lookup/open-entry';
+import { findByKeyPrefix } from '@/lookup/prefixes';
+import { findByChinese } from '@/lookup/reverse';
+import { toList } from '@/lookup/rows';
 import type { LookupResult } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
-
-import { guess } from './guesses';
-import { hasChinese, normalise, readInput, stripKey, tidy } from './keys';
-import { findMatches, type Match } from './matches';
-import { openEntry } from './open-entry';
-import { findByKeyPrefix } from './prefixes';
-import { findByChinese } from './reverse';
-import { toList } from './rows';
 
 // The lookup order: an exact match, then an equal strip key, then a strip key that starts with the query's.
 

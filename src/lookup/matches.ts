@@ -1,7 +1,6 @@
+import { CORPUS_RANK, isHeadword, MARKED, MAX_ROWS, MEANING, type MeaningRow, RANK } from '@/lookup/rows';
 import { type Entry, NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
-
-import { CORPUS_RANK, isHeadword, MARKED, MAX_ROWS, MEANING, type MeaningRow, RANK } from './rows';
 
 // Steps 1 and 2 of a lookup in one statement: an exact hit needs the rows of step 2 too, as its other spellings.
 

@@ -1,11 +1,10 @@
+import { type Base, findBases } from '@/lookup/bases';
+import { findCommoner } from '@/lookup/commoner';
+import { describeEntry } from '@/lookup/entry-detail';
+import type { Match } from '@/lookup/matches';
+import { type MeaningRow, RARE_RANK, toList } from '@/lookup/rows';
 import type { LookupResult, WordForm } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
-
-import { type Base, findBases } from './bases';
-import { findCommoner } from './commoner';
-import { describeEntry } from './entry-detail';
-import type { Match } from './matches';
-import { type MeaningRow, RARE_RANK, toList } from './rows';
 
 // An exact hit: the entry, its other spellings and bases, and chips if it may be a slip for a commoner word.
 

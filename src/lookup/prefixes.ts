@@ -1,6 +1,5 @@
+import { isHeadword, MAX_ROWS, MEANING, type MeaningRow, TRANSLATED } from '@/lookup/rows';
 import type { SqlDatabase } from '@/models/sql';
-
-import { isHeadword, MAX_ROWS, MEANING, type MeaningRow, TRANSLATED } from './rows';
 
 // Headwords by how they start: frequent words first, then the rest alphabetically.
 

@@ -4,9 +4,9 @@ import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { referenceFor } from '../../scripts/bench/lookup-reference';
 import { dictionaryOf } from '../../test/support/dictionary';
 import { LOOKUP_ROWS } from '../../test/support/lookup-rows';
-import { lookUp } from './look-up';
-import { slipsOf } from './slips';
-import { suggest } from './suggest';
+import { lookUp } from '@/lookup/look-up';
+import { slipsOf } from '@/lookup/slips';
+import { suggest } from '@/lookup/suggest';
 
 // Seeded random dictionaries and queries. Three letters make collisions of case, spacing and prefix common.
 

@@ -1,5 +1,5 @@
-import { skeletonsOf } from './skeleton';
-import { slipCostFrom } from './slip-cost';
+import { skeletonsOf } from '@/lookup/skeleton';
+import { slipCostFrom } from '@/lookup/slip-cost';
 
 // Orders possible corrections by how likely the slip is and how common the word.
 

@@ -1,8 +1,7 @@
+import { stripKey, unaccent } from '@/lookup/keys';
+import { RANK, TRANSLATED } from '@/lookup/rows';
+import { citationForm, regularBases, withoutClitic } from '@/lookup/stems';
 import type { SqlDatabase } from '@/models/sql';
-
-import { stripKey, unaccent } from './keys';
-import { RANK, TRANSLATED } from './rows';
-import { citationForm, regularBases, withoutClitic } from './stems';
 
 // The headwords that a piece of running text stands for: itself, or itself with a word in its base form.
 

@@ -1,10 +1,9 @@
+import { namedBases } from '@/lookup/bases';
+import { hasChinese } from '@/lookup/keys';
+import { isHeadword, MAX_ROWS, RARE_RANK, toList } from '@/lookup/rows';
+import { chineseSenses } from '@/lookup/senses';
 import type { Glossed, Sense } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
-
-import { namedBases } from './bases';
-import { hasChinese } from './keys';
-import { isHeadword, MAX_ROWS, RARE_RANK, toList } from './rows';
-import { chineseSenses } from './senses';
 
 // From Chinese to English: SQL shortlists the words whose translation has the term, and their senses rank them.
 

@@ -1,6 +1,5 @@
+import { glossOf } from '@/lookup/senses';
 import type { Glossed } from '@/models/lookup';
-
-import { glossOf } from './senses';
 
 // What the statements share. Every fragment names the `stardict` row `entry`.
 

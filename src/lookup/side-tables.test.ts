@@ -2,10 +2,10 @@ import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { openSqlite } from '../../scripts/node/sqlite';
 import { dictionaryOf } from '../../test/support/dictionary';
 import { LOOKUP_ROWS } from '../../test/support/lookup-rows';
-import { stripKey } from './keys';
-import { lookUp } from './look-up';
-import { buildSideTables, MAX_CORE_WORDS } from './side-tables';
-import { suggest } from './suggest';
+import { stripKey } from '@/lookup/keys';
+import { lookUp } from '@/lookup/look-up';
+import { buildSideTables, MAX_CORE_WORDS } from '@/lookup/side-tables';
+import { suggest } from '@/lookup/suggest';
 
 const QUERIES = [
     'hello',

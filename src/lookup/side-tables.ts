@@ -1,11 +1,10 @@
+import { INFLECTION_CODES } from '@/lookup/exchange';
+import { normalise } from '@/lookup/keys';
+import { SENSES, UNRANKED_RARITY } from '@/lookup/reverse';
+import { MARKED, RANK, TRANSLATED } from '@/lookup/rows';
+import { skeletonsOf } from '@/lookup/skeleton';
+import { ALPHABET } from '@/lookup/slips';
 import type { SqlDatabase } from '@/models/sql';
-
-import { INFLECTION_CODES } from './exchange';
-import { normalise } from './keys';
-import { SENSES, UNRANKED_RARITY } from './reverse';
-import { MARKED, RANK, TRANSLATED } from './rows';
-import { skeletonsOf } from './skeleton';
-import { ALPHABET } from './slips';
 
 // Builds the tables that lookups need beside `stardict`. docs/lookup.md describes them.
 

@@ -1,9 +1,8 @@
+import { hasChinese, normalise, readInput, stripKey, tidy } from '@/lookup/keys';
+import { findByKeyPrefix, findByPrefix } from '@/lookup/prefixes';
+import { toList } from '@/lookup/rows';
 import type { Glossed } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
-
-import { hasChinese, normalise, readInput, stripKey, tidy } from './keys';
-import { findByKeyPrefix, findByPrefix } from './prefixes';
-import { toList } from './rows';
 
 // Suggestions while the user types.
 

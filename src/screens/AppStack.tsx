@@ -9,16 +9,15 @@ import NoticeBar from '@/components/NoticeBar';
 import IconButton from '@/components/ui/IconButton';
 import { useNotice } from '@/context/notice-context';
 import { useShelf } from '@/hooks/use-shelf';
+import AboutScreen from '@/screens/AboutScreen';
+import DictionariesScreen from '@/screens/DictionariesScreen';
+import EntryScreen from '@/screens/EntryScreen';
+import ImportScreen from '@/screens/ImportScreen';
+import MatchesScreen from '@/screens/MatchesScreen';
+import type { Routes, ScreenProps } from '@/screens/routes';
+import SearchScreen from '@/screens/SearchScreen';
+import SettingsScreen from '@/screens/SettingsScreen';
 import { usePalette } from '@/styles/palette';
-
-import AboutScreen from './AboutScreen';
-import DictionariesScreen from './DictionariesScreen';
-import EntryScreen from './EntryScreen';
-import ImportScreen from './ImportScreen';
-import MatchesScreen from './MatchesScreen';
-import type { Routes, ScreenProps } from './routes';
-import SearchScreen from './SearchScreen';
-import SettingsScreen from './SettingsScreen';
 
 // The stack of screens with their headers, and what stays with the user across all of them.
 

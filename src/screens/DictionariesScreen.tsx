@@ -17,8 +17,7 @@ import { useShelf } from '@/hooks/use-shelf';
 import { limitsOf } from '@/i18n/dictionary-text';
 import type { Dictionary } from '@/models/dictionary';
 import type { ImportFormat } from '@/models/import';
-
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/screens/routes';
 
 // The installed dictionaries: choosing one, deleting one and importing another.
 

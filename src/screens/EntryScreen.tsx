@@ -13,9 +13,8 @@ import { usePreferences } from '@/context/preferences-context';
 import { useAiNote } from '@/hooks/use-ai-note';
 import { useLookup } from '@/hooks/use-lookup';
 import type { EntryDetail } from '@/models/lookup';
-
-import type { ScreenProps } from './routes';
-import { useShowAnswer } from './use-show-answer';
+import type { ScreenProps } from '@/screens/routes';
+import { useShowAnswer } from '@/screens/use-show-answer';
 
 // Entry Detail: all that the dictionary has on one headword.
 

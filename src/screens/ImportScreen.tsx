@@ -14,8 +14,7 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 import { useShelf } from '@/hooks/use-shelf';
 import { reasonOf } from '@/i18n/dictionary-text';
 import type { ImportFailure } from '@/models/import';
-
-import type { ScreenProps } from './routes';
+import type { ScreenProps } from '@/screens/routes';
 
 // The import's progress, then its end. The job lives in the shelf, so it goes on when this screen is left.
 

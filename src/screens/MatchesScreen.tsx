@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import Matches from '@/components/Matches';
 import Page from '@/components/ui/Page';
 import { useLookup } from '@/hooks/use-lookup';
-
-import type { ScreenProps } from './routes';
-import { useShowAnswer } from './use-show-answer';
+import type { ScreenProps } from '@/screens/routes';
+import { useShowAnswer } from '@/screens/use-show-answer';
 
 // Where a tapped word leads when it has no entry of its own, so that Back returns to where it was tapped.
 

@@ -15,9 +15,8 @@ import RowGroup from '@/components/ui/RowGroup';
 import { useHistory } from '@/context/history-context';
 import { useSearch } from '@/hooks/use-search';
 import { useShelf } from '@/hooks/use-shelf';
-
-import type { ScreenProps } from './routes';
-import { useShowAnswer } from './use-show-answer';
+import type { ScreenProps } from '@/screens/routes';
+import { useShowAnswer } from '@/screens/use-show-answer';
 
 // The home screen: the box, then the suggestions or the result, then the recent searches.
 

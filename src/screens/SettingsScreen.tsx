@@ -17,9 +17,8 @@ import { useConfirmation } from '@/hooks/use-confirmation';
 import { useShelf } from '@/hooks/use-shelf';
 import { summaryOf } from '@/i18n/dictionary-text';
 import { LANGUAGES } from '@/i18n/i18n';
+import type { ScreenProps } from '@/screens/routes';
 import { clearNotes } from '@/storage/note-storage';
-
-import type { ScreenProps } from './routes';
 
 // Settings, as grouped rows.
 

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import type { Answer } from '@/hooks/use-lookup';
-
-import type { Routes } from './routes';
+import type { Routes } from '@/screens/routes';
 
 // Opens a lookup's answer on a screen of its own.
 

@@ -1,4 +1,4 @@
-import { loadHistory, saveHistory, withQuery } from './history-storage';
+import { loadHistory, saveHistory, withQuery } from '@/storage/history-storage';
 
 const NOW = new Date('2026-03-01T08:00:00Z');
 const item = (query) => ({ query, lastSearchedAt: '2026-01-01T00:00:00.000Z' });

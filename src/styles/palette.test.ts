@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PALETTES } from './palette';
+import { PALETTES } from '@/styles/palette';
 
 jest.mock('react-native', () => ({}));
 

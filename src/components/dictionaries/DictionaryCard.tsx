@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, Text, View } from 'react-native';
 
+import SwipeToDelete from '@/components/dictionaries/SwipeToDelete';
 import Icon from '@/components/ui/Icon';
 import IconButton from '@/components/ui/IconButton';
 import Radio from '@/components/ui/Radio';
 import { nameOf, reasonOf } from '@/i18n/dictionary-text';
 import type { Dictionary } from '@/models/dictionary';
-
-import SwipeToDelete from './SwipeToDelete';
 
 // One installed dictionary, or what is left of an import that failed.
 

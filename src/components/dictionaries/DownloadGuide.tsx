@@ -2,10 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
+import EcdictLink from '@/components/dictionaries/EcdictLink';
 import RowGroup from '@/components/ui/RowGroup';
 import Section from '@/components/ui/Section';
-
-import EcdictLink from './EcdictLink';
 
 // Tells a newcomer which ECDICT file to get, and where.
 

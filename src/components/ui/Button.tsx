@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, Text } from 'react-native';
 
+import Icon, { type IconName } from '@/components/ui/Icon';
+import { linkProps } from '@/components/ui/link-props';
 import { usePalette, type Palette } from '@/styles/palette';
-
-import Icon, { type IconName } from './Icon';
-import { linkProps } from './link-props';
 
 // The app's buttons: filled for a screen's main action, soft for the others, and bare for a link.
 

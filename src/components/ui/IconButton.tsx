@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
-import Icon from './Icon';
+import Icon from '@/components/ui/Icon';
 
 // A button that shows only an icon.
 

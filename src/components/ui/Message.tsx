@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
+import Icon, { type IconName } from '@/components/ui/Icon';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import type { Palette } from '@/styles/palette';
-
-import Icon, { type IconName } from './Icon';
 
 // An empty, finished or failed state: what happened, and what to do next.
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import Icon from './Icon';
+import Icon from '@/components/ui/Icon';
 
 // The mark of a radio row; the row carries the role and the state.
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, Text, View, type PressableProps } from 'react-native';
 
-import Icon, { type IconName } from './Icon';
+import Icon, { type IconName } from '@/components/ui/Icon';
 
 // A settings-style row: an icon, a label with a detail under it, and something at the end.
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform, Switch } from 'react-native';
 
+import type { IconName } from '@/components/ui/Icon';
+import Row from '@/components/ui/Row';
 import { usePalette } from '@/styles/palette';
-
-import type { IconName } from './Icon';
-import Row from './Row';
 
 // A row with the platform's switch. The whole row takes a tap; screen readers meet only the switch.
 

@@ -1,5 +1,5 @@
-import { entry } from './entry';
-import { importing } from './importing';
+import { entry } from '@/i18n/en/entry';
+import { importing } from '@/i18n/en/importing';
 
 // The English interface. Its shape is the type of every language.
 

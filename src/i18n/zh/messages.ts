@@ -1,7 +1,6 @@
 import type { en } from '@/i18n/en/messages';
-
-import { entry } from './entry';
-import { importing } from './importing';
+import { entry } from '@/i18n/zh/entry';
+import { importing } from '@/i18n/zh/importing';
 
 // The Chinese interface. It has `_one` keys too: Hermes lacks plural rules, so i18next asks for them.
 
