@@ -7,14 +7,12 @@ const ESCAPES: Record<string, string> = { '\\n': '\n', '\\r': '\r', '\\\\': '\\'
 
 /** Decodes ECDICT's `\n`, `\r` and `\\` in one pass. Any other backslash is text. */
 export function decodeEscapes(text: string): string {
-    if (!text.includes('\\')) {
-        return text;
-    }
     if (text.includes('\\\\')) {
         return text.replace(/\\[nr\\]/g, (escape) => ESCAPES[escape]);
     }
     // With no escaped backslash the two can't overlap, and Hermes is much quicker without a callback.
-    return text.split('\\n').join('\n').split('\\r').join('\r');
+    const lines = text.split('\\n').join('\n');
+    return lines.includes('\\r') ? lines.split('\\r').join('\r') : lines;
 }
 
 const GROUPED = /^([1-9]\d{0,2}(?:([,. '])\d{3})(?:\2\d{3})*)(?:[.,]0+)?$/;
@@ -26,8 +24,9 @@ const TRUTHS = new Map([
 
 /** Reads a whole number written as `3`, `3.0`, `2,182`, `2.182E+03` or `TRUE`; null if it is none. */
 export function readNumber(cell: string): number | null {
-    if (/^\d{1,15}$/.test(cell)) {
-        return Number(cell);
+    const plain = Number(cell) >>> 0;
+    if (String(plain) === cell) {
+        return plain;
     }
     const text = fold(cell).trim().toLowerCase();
     const digits = GROUPED.exec(text)?.[1].replace(/\D/g, '') ?? text;
@@ -35,12 +34,9 @@ export function readNumber(cell: string): number | null {
     return value !== undefined && Number.isSafeInteger(value) ? value : null;
 }
 
-/** Why a row with this word and strip key can't be an entry, if it can't. */
-export function wordFault(word: string, key: string): SkipReason | null {
-    if (key === word && key !== '') {
-        return null;
-    }
-    if (key === '' && normalise(word) === '') {
+/** Why a row with this word can't be an entry, if it can't. */
+export function wordFault(word: string): SkipReason | null {
+    if (!/^[!-~]/.test(word) && normalise(word) === '') {
         return 'emptyWord';
     }
     return word.includes('\n') || word.includes('\r') ? 'lineBreakInWord' : null;

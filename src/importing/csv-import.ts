@@ -1,7 +1,7 @@
 import type { ByteStream } from '@/importing/byte-stream';
 import type { CsvHeader } from '@/importing/csv-header';
 import { createCsvParser } from '@/importing/csv-parser';
-import { createRowReader, INSERT_ROWS } from '@/importing/csv-rows';
+import { createRowReader, INSERT_ROWS, rowsAsJson } from '@/importing/csv-rows';
 import { ImportError } from '@/importing/import-error';
 import type { Tracker } from '@/importing/tracker';
 import { createUtf8Decoder } from '@/importing/utf8';
@@ -35,7 +35,7 @@ export async function loadCsv(
 
     function pack(last: boolean): void {
         if (rows.length > 0) {
-            const part = JSON.stringify(rows).slice(1, -1);
+            const part = rowsAsJson(rows);
             batch = { parts: [...batch.parts, part], rows: batch.rows + rows.length, chars: batch.chars + part.length };
             total += rows.length;
             rows = [];
@@ -57,8 +57,8 @@ export async function loadCsv(
         tracker.step({ rows: total });
     }
 
-    const parser = createCsvParser(header.separator, (cells, line) => {
-        const row = read(cells, line);
+    const parser = createCsvParser(header.separator, (cells, line, text) => {
+        const row = read(cells, line, text);
         if (row && batch.rows + rows.push(row) === BATCH_ROWS) {
             pack(false);
         }

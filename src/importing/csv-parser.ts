@@ -19,8 +19,11 @@ export type CsvParser = {
     line(): number;
 };
 
-/** Makes a parser that gives each row, blank ones too, with the line on which it starts. */
-export function createCsvParser(separator: string, onRow: (cells: string[], line: number) => void): CsvParser {
+/** Takes a row's cells, the line on which it starts, and its text as it was written. */
+type RowHandler = (cells: string[], line: number, text: string) => void;
+
+/** Makes a parser that gives each row, blank ones too. */
+export function createCsvParser(separator: string, onRow: RowHandler): CsvParser {
     let partialLine = '';
     let endedOnCr = false;
     let nextLine = 1;
@@ -34,6 +37,11 @@ export function createCsvParser(separator: string, onRow: (cells: string[], line
         if (text.length > ALWAYS_FITS_CHARS && utf8fromStringLoose(text).length > MAX_ROW_BYTES) {
             throw new ImportError({ reason: 'rowTooLong', line: rowLine });
         }
+    }
+
+    function cellEnd(line: string, from: number): number {
+        const next = line.indexOf(separator, from);
+        return next === -1 ? line.length : next;
     }
 
     /** Reads a quoted cell from `from`, and gives the index where it ends, or -1 if it runs on. */
@@ -50,8 +58,7 @@ export function createCsvParser(separator: string, onRow: (cells: string[], line
             openCell = text + '\n';
             return -1;
         }
-        const next = line.indexOf(separator, close + 1);
-        const end = next === -1 ? line.length : next;
+        const end = line[close + 1] === separator ? close + 1 : cellEnd(line, close);
         if (end === close + 1 || line.slice(close + 1, end).trim() === '') {
             cells.push(text);
         } else if (openCell === null) {
@@ -66,40 +73,41 @@ export function createCsvParser(separator: string, onRow: (cells: string[], line
     }
 
     /** Adds a line's cells to the row, and tells whether the row is complete. */
-    function takeCells(line: string): boolean {
-        let start = 0;
-        let quote = -1;
-        if (openCell !== null) {
-            start = takeQuoted(line, 0) + 1;
-        }
-        while (openCell === null && start <= line.length) {
-            quote = line.indexOf('"', Math.max(start, quote + 1));
-            const plain = line.slice(start, quote === -1 ? line.length : quote).split(separator);
-            const before = quote === -1 ? '' : (plain.pop() as string);
-            cells = cells.length === 0 ? plain : cells.concat(plain);
+    function takeCells(line: string, firstQuote: number): boolean {
+        const length = line.length;
+        let start = openCell === null ? 0 : takeQuoted(line, 0) + 1;
+        while (openCell === null && start <= length) {
+            const quote = start === 0 ? firstQuote : line.indexOf('"', start);
             if (quote === -1) {
+                cells = cells.concat(line.slice(start).split(separator));
                 break;
             }
-            if (before === '' || before.trim() === '') {
-                start = takeQuoted(line, quote + 1) + 1;
-                continue;
+            if (quote > start) {
+                const plain = line.slice(start, quote).split(separator);
+                const before = plain.pop() as string;
+                cells = start === 0 ? plain : cells.concat(plain);
+                if (before !== '' && before.trim() !== '') {
+                    // A quote inside a cell, as in `5" disk`, is plain text.
+                    const end = cellEnd(line, quote);
+                    cells.push(before + line.slice(quote, end));
+                    start = end + 1;
+                    continue;
+                }
             }
-            // A quote inside a cell, as in `5" disk`, is plain text.
-            const next = line.indexOf(separator, quote);
-            const end = next === -1 ? line.length : next;
-            cells.push(before + line.slice(quote, end));
-            start = end + 1;
+            start = takeQuoted(line, quote + 1) + 1;
         }
         return openCell === null;
     }
 
     function takeLine(line: string): void {
         nextLine++;
-        if (openCell === null && line.length <= ALWAYS_FITS_CHARS && line.indexOf('"') === -1) {
-            onRow(line.split(separator), rowLine);
-        } else if (takeCells(line)) {
-            checkSize(rowText + line);
-            onRow(cells, rowLine);
+        const firstQuote = line.indexOf('"');
+        if (firstQuote === -1 && openCell === null && line.length <= ALWAYS_FITS_CHARS) {
+            onRow(line.split(separator), rowLine, line);
+        } else if (takeCells(line, firstQuote)) {
+            rowText += line;
+            checkSize(rowText);
+            onRow(cells, rowLine, rowText);
             cells = [];
             rowText = '';
         } else {

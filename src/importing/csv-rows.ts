@@ -1,32 +1,30 @@
 import { decodeEscapes, readNumber, wordFault } from '@/importing/cells';
 import { headerNames, type CsvHeader } from '@/importing/csv-header';
 import type { Tracker } from '@/importing/tracker';
-import { stripKey } from '@/lookup/keys';
-import { NUMBER_COLUMNS } from '@/models/entry';
+import { stripKeys } from '@/lookup/keys';
 import type { SqlValue } from '@/models/sql';
 
-// Turns a CSV's rows into the arrays that are inserted. An array ends at its last filled column, since
-// every value costs time on both sides of the bridge.
+// Turns a CSV's rows into the arrays that are inserted. Every value costs time on both sides of the
+// bridge, so a row that has only the first few columns, as most of ECDICT's do, ends there.
 
 /** The line is the row id, so that a repeated word's line is known after loading. */
-const FIXED = ['rowid', 'word', 'sw'];
+const ALWAYS_SENT = ['rowid', 'word', 'sw', 'translation', 'bnc', 'frq'];
+const SENT_IF_ANY = ['phonetic', 'definition', 'exchange', 'tag', 'pos', 'collins', 'oxford'];
 
-/** From the most to the least often filled in ECDICT. */
-const OPTIONAL = ['translation', 'bnc', 'frq', 'phonetic', 'exchange', 'definition', 'tag', 'collins', 'oxford', 'pos'];
-
-const COLUMNS = [...FIXED, ...OPTIONAL];
+const valueAt = (place: number): string => `cells->>'$[${place}]'`;
 
 /** Inserts a JSON array of rows. OFFSET keeps SQLite from merging the subqueries, which would parse a row for each column. */
 export const INSERT_ROWS = `
-    INSERT INTO stardict (${COLUMNS.join(', ')})
-    SELECT ${COLUMNS.map((_, at) => `iif(size > ${at}, cells->>'$[${at}]', NULL)`).join(', ')}
+    INSERT INTO stardict (${[...ALWAYS_SENT, ...SENT_IF_ANY].join(', ')})
+    SELECT ${ALWAYS_SENT.map((_, at) => valueAt(at)).join(', ')},
+        ${SENT_IF_ANY.map((_, at) => `iif(long, ${valueAt(ALWAYS_SENT.length + at)}, NULL)`).join(', ')}
     FROM (
-        SELECT cells, json_array_length(cells) AS size
+        SELECT cells, json_array_length(cells) > ${ALWAYS_SENT.length} AS long
         FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) LIMIT -1 OFFSET 0
     )`;
 
-/** Gives the row ready to insert, or null for one that is ignored or skipped. */
-export type RowReader = (cells: string[], line: number) => SqlValue[] | null;
+/** Gives the row with its key still missing, or null for one that is ignored or skipped. */
+export type RowReader = (cells: string[], line: number, text: string) => SqlValue[] | null;
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
@@ -36,45 +34,78 @@ function isFiller(cells: string[]): boolean {
     return filled.length <= 1 && !/[\p{L}\p{N}]/u.test(filled.join(''));
 }
 
-/** Makes the reader for a file with this header. */
+function decodeCells(cells: string[]): void {
+    for (let index = 0, count = cells.length; index < count; index++) {
+        if (cells[index] && cells[index].includes('\\')) {
+            cells[index] = decodeEscapes(cells[index]);
+        }
+    }
+}
+
+function numberOf(cell: string | undefined): number | null {
+    if (cell === '0') {
+        return 0;
+    }
+    return cell ? readNumber(cell) : null;
+}
+
+/** Makes the reader for a file with this header. It is written out column by column, for Hermes. */
 export function createRowReader({ names, padded, line: headerLine }: CsvHeader, tracker: Tracker): RowReader {
     const width = names.length;
-    const wordAt = names.indexOf('word');
-    const present = OPTIONAL.filter((name) => names.includes(name));
-    const count = present.length;
-    const from = present.map((name) => names.indexOf(name));
-    const to = present.map((name) => COLUMNS.indexOf(name));
-    const isNumber = present.map((name) => NUMBER_COLUMNS.some((column) => column === name));
+    // A column that the file lacks is read from just past the header, where a row that is kept has nothing.
+    const placeOf = (name: string): number => (names.includes(name) ? names.indexOf(name) : width);
+    const [, wordAt, , translationAt, bncAt, frqAt] = ALWAYS_SENT.map(placeOf);
+    const [phoneticAt, definitionAt, exchangeAt, tagAt, posAt, collinsAt, oxfordAt] = SENT_IF_ANY.map(placeOf);
 
-    return (raw, line) => {
-        if (line <= headerLine) {
-            return null;
-        }
-        const cells = padded ? raw.map((cell) => cell.trim()) : raw;
-        const word = decodeEscapes((cells[wordAt] ?? '').trim());
-        const key = stripKey(word);
+    function isKept(word: string, cells: string[], line: number): boolean {
         // Files joined end to end repeat their header.
-        if ((key === '' && isFiller(cells)) || (key === 'word' && headerNames(cells))) {
-            return null;
+        const isHeader = line <= headerLine || (word.toLowerCase() === 'word' && headerNames(cells));
+        if (isHeader || (!(word && cells[translationAt]) && isFiller(cells))) {
+            return false;
         }
-        const overflows = cells.length > width && !cells.slice(width).every(isBlank);
-        const fault = wordFault(word, key) ?? (overflows ? 'extraCells' : null);
+        const fault = wordFault(word) ?? (cells.splice(width).every(isBlank) ? null : 'extraCells');
         if (fault) {
             tracker.skip(fault, line);
+        }
+        return !fault;
+    }
+
+    return (raw, line, text) => {
+        const cells = padded ? raw.map((cell) => cell.trim()) : raw;
+        const written = (cells[wordAt] ?? '').trim();
+        let word = written;
+        if (text.includes('\\')) {
+            word = written.includes('\\') ? decodeEscapes(written) : written;
+            decodeCells(cells);
+        }
+        // Nearly every row is plainly an entry, and is spared the full checks.
+        const first = word.charCodeAt(0);
+        const isPlainWord = first > 0x40 && first < 0x7b && word.length > 4 && word === written && !word.includes('\n');
+        if (
+            !(isPlainWord && line > headerLine && cells.length <= width && cells[translationAt]) &&
+            !isKept(word, cells, line)
+        ) {
             return null;
         }
 
-        // Hermes fills an array and then cuts it much sooner than it grows one.
-        const row: SqlValue[] = [line, word, key, null, null, null, null, null, null, null, null, null, null];
-        let last = FIXED.length - 1;
-        for (let index = 0; index < count; index++) {
-            const text = cells[from[index]];
-            if (text) {
-                last = to[index];
-                row[last] = !isNumber[index] ? decodeEscapes(text) : text === '0' ? 0 : readNumber(text);
-            }
+        const row = [line, word, null, cells[translationAt] || null, numberOf(cells[bncAt]), numberOf(cells[frqAt])];
+        const phonetic = cells[phoneticAt] || null;
+        const definition = cells[definitionAt] || null;
+        const exchange = cells[exchangeAt] || null;
+        const tag = cells[tagAt] || null;
+        const pos = cells[posAt] || null;
+        if (phonetic || definition || exchange || tag || pos || cells[collinsAt] || cells[oxfordAt]) {
+            row.push(phonetic, definition, exchange, tag, pos, numberOf(cells[collinsAt]), numberOf(cells[oxfordAt]));
         }
-        row.length = last + 1;
         return row;
     };
+}
+
+/** The rows as the items of a JSON array, with their keys filled in. */
+export function rowsAsJson(rows: SqlValue[][]): string {
+    const keys = stripKeys(rows.map((row) => row[1] as string));
+    for (let index = 0, count = rows.length; index < count; index++) {
+        rows[index][2] = keys[index];
+    }
+    return JSON.stringify(rows).slice(1, -1);
 }

@@ -50,6 +50,13 @@ const REPEATS = `
 
 /** Keeps the first row of each word, and gives how many it removed. */
 async function removeRepeats(db: SqlDatabase, tracker: Tracker): Promise<number> {
+    // Counting takes under half the time of grouping, and most files have no two words alike.
+    const [{ alike }] = await db.all<{ alike: number }>(
+        'SELECT (SELECT count(*) FROM stardict) - (SELECT count(DISTINCT word COLLATE NOCASE) FROM stardict) AS alike',
+    );
+    if (alike === 0) {
+        return 0;
+    }
     const [{ count, first }] = await db.all<{ count: number; first: number }>(
         `SELECT count(*) AS count, min(id) AS first FROM (${REPEATS})`,
     );

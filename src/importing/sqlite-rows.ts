@@ -1,6 +1,6 @@
 import { readNumber, wordFault } from '@/importing/cells';
 import type { Tracker } from '@/importing/tracker';
-import { stripKey } from '@/lookup/keys';
+import { stripKeys } from '@/lookup/keys';
 import { NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase, SqlValue } from '@/models/sql';
 
@@ -54,34 +54,31 @@ type DoubtfulRow = [id: number, word: string | null, sw: string | null, ...numbe
 
 /** Mends or removes a page's doubtful rows, and gives how many it removed. */
 async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tracker: Tracker): Promise<number> {
-    const removed: string[] = [];
-    const keys: string[] = [];
-    const numbers: string[] = [];
+    const removed: number[] = [];
+    const kept: DoubtfulRow[] = [];
     for (const row of rows) {
-        const id = row[0];
-        const word = row[1] ?? '';
-        const key = stripKey(word);
-        const fault = wordFault(word, key);
+        const fault = wordFault(row[1] ?? '');
         if (fault) {
-            tracker.skip(fault, id);
-            removed.push(String(id));
-            continue;
-        }
-        if (key !== row[2]) {
-            // A key is only letters and digits, so it needs no escaping.
-            keys.push(`"${id}":"${key}"`);
-        }
-        const cells = row.slice(3);
-        if (cells.some((cell) => typeof cell === 'string')) {
-            numbers.push(
-                JSON.stringify([id, ...cells.map((cell) => (typeof cell === 'string' ? readNumber(cell) : cell))]),
-            );
+            tracker.skip(fault, row[0]);
+            removed.push(row[0]);
+        } else {
+            kept.push(row);
         }
     }
+    // A key is only letters and digits, so it needs no escaping.
+    const keys = stripKeys(kept.map((row) => row[1] as string))
+        .map((key, index) => (key === kept[index][2] ? '' : `"${kept[index][0]}":"${key}"`))
+        .filter(Boolean);
+    const numbers = kept
+        .filter((row) => row.slice(3).some((cell) => typeof cell === 'string'))
+        .map(([id, , , ...cells]) => [
+            id,
+            ...cells.map((cell) => (typeof cell === 'string' ? readNumber(cell) : cell)),
+        ]);
     for (const [sql, json] of [
-        [REMOVE_ROWS, `[${removed}]`],
+        [REMOVE_ROWS, JSON.stringify(removed)],
         [MEND_KEYS, `{${keys}}`],
-        [MEND_NUMBERS, `[${numbers}]`],
+        [MEND_NUMBERS, JSON.stringify(numbers)],
     ]) {
         if (json.length > 2) {
             await db.run(sql, [json]);

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { hasChinese, normalise, readInput, stripKey } from '@/lookup/keys';
+import { hasChinese, normalise, readInput, stripKey, stripKeys } from '@/lookup/keys';
 import { skeletonsOf } from '@/lookup/skeleton';
 import { slipCostFrom } from '@/lookup/slip-cost';
 import { isSlipOf, slipsOf } from '@/lookup/slips';
@@ -90,4 +90,16 @@ describe('slips', () => {
         const keys = ['photograph', 'fotograf', 'knowledge', 'success', 'exception', 'weight', 'mp3'];
         expect(skeletonsOf(keys)).toEqual(['ftgrf', 'ftgrf', 'nlg', 'sss', 'akspsn', 'wt', 'mp']);
     });
+});
+
+test('keys made together are the same as keys made one by one', () => {
+    const unit = fc.oneof(
+        fc.constantFrom(...'aZ9 -_.ßİＡﬁé\u0301\u200b\u212a词'),
+        fc.string({ unit: 'binary', maxLength: 1 }),
+    );
+    const words = fc.array(fc.string({ unit }).filter((word) => !word.includes('\n')));
+    fc.assert(
+        fc.property(words, (list) => void expect(stripKeys(list)).toEqual(list.map(stripKey))),
+        SEEDED,
+    );
 });

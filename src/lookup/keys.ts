@@ -46,23 +46,18 @@ export function unaccent(text: string): string {
     return bare.replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter]);
 }
 
-/** The strip key: only a–z and 0–9, with accents dropped. The import calls it for every row. */
+/** The strip key: only a–z and 0–9, with accents dropped. */
 export function stripKey(text: string): string {
-    // Nearly all headwords are ASCII, where this loop takes Hermes half the time of the patterns.
-    const lower = text.toLowerCase();
-    let key = '';
-    let start = 0;
-    for (let at = 0, end = lower.length; at < end; at++) {
-        const character = lower[at];
-        if (character > '~') {
-            return unaccent(text).replace(NOT_IN_KEY, '');
-        }
-        if (character < 'a' ? character < '0' || character > '9' : character > 'z') {
-            key += lower.slice(start, at);
-            start = at + 1;
-        }
-    }
-    return start === 0 ? lower : key + lower.slice(start);
+    return unaccent(text).replace(NOT_IN_KEY, '');
+}
+
+/**
+ * The strip keys of words that hold no line break. Hermes pays for each use of a pattern, so this takes a
+ * third of the time of going word by word: it leaves `stripKey` only the marks and accented letters.
+ */
+export function stripKeys(words: string[]): string[] {
+    const joined = words.join('\n').toLowerCase().split(' ').join('').split('-').join('');
+    return words.length > 0 ? joined.replace(/[^a-z0-9\n]+/g, stripKey).split('\n') : [];
 }
 
 /** What the user typed, tidied and cut to 64 characters. */
