@@ -63,6 +63,13 @@ test('the row limit counts bytes, over all of the lines of a row', () => {
     expect(parse(`a\n"${'line\n'.repeat(MAX_ROW_BYTES / 4)}`)).toEqual(tooLong);
 });
 
+test('a row as long as the limit, of quoted and plain cells by turns, is read whole', () => {
+    const pairs = Math.floor(MAX_ROW_BYTES / 5);
+    const [[, ...cells]] = parse('"",a,'.repeat(pairs));
+    expect(cells.filter((cell) => cell === 'a')).toHaveLength(pairs);
+    expect(cells).toHaveLength(pairs * 2 + 1);
+});
+
 test('any text gives the same rows wherever it is cut', () => {
     const pieces = fc.array(fc.string({ unit: fc.constantFrom('a', '词', ',', '"', '\n', '\r', ' '), maxLength: 5 }), {
         maxLength: 15,

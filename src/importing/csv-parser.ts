@@ -85,7 +85,12 @@ export function createCsvParser(separator: string, onRow: RowHandler): CsvParser
             if (quote > start) {
                 const plain = line.slice(start, quote).split(separator);
                 const before = plain.pop() as string;
-                cells = start === 0 ? plain : cells.concat(plain);
+                if (start === 0) {
+                    cells = plain;
+                } else {
+                    // Joining the arrays would copy the whole row again at each quote.
+                    plain.forEach((cell) => cells.push(cell));
+                }
                 if (before !== '' && before.trim() !== '') {
                     // A quote inside a cell, as in `5" disk`, is plain text.
                     const end = cellEnd(line, quote);
