@@ -7,7 +7,7 @@ import { createInstance } from 'i18next';
 
 import { importing } from '@/i18n/en/importing';
 import { runImport } from '@/importing/import-job';
-import type { ImportProgress, ImportSummary } from '@/models/import';
+import { skippedCount, type ImportProgress, type ImportSummary } from '@/models/import';
 
 import { fileAt, folderAt } from '../node/files';
 import { openSqliteInWorker } from '../node/sqlite-worker';
@@ -75,6 +75,6 @@ export async function importCommand(input: string, output: string, json: boolean
         throw new CommandError(english.t(`importing.failure.${outcome.failure.reason}`, outcome.failure));
     }
     const { summary } = outcome;
-    const skipped = summary.skipped.reduce((sum, rows) => sum + rows.count, 0);
+    const skipped = skippedCount(summary);
     console.log(json ? JSON.stringify({ entries: summary.entries, skipped }) : describe(summary, output));
 }

@@ -37,6 +37,11 @@ export function stageOf({ cancelling, progress }: RunningJob, t: TFunction): str
     return cancelling ? t('job.cancelling') : t(`importing.stage.${progress.stage}`);
 }
 
+/** How far its stage is, or null where that is unknown or it is being cancelled. */
+export function fractionOf({ cancelling, progress }: RunningJob): number | null {
+    return cancelling ? null : progress.fraction;
+}
+
 function sizeOf(bytes: number, t: TFunction): string {
     if (bytes < MEGABYTE) {
         return t('job.kilobytes', { size: Math.ceil(bytes / KILOBYTE) });

@@ -22,6 +22,11 @@ export type SkippedRows = { reason: SkipReason; count: number; first: number };
 
 export type ImportSummary = { format: ImportFormat; entries: number; skipped: SkippedRows[] };
 
+/** How many rows were skipped, for whatever reason. */
+export function skippedCount({ skipped }: ImportSummary): number {
+    return skipped.reduce((sum, { count }) => sum + count, 0);
+}
+
 /** Each reason has a message under `importing.failure`, which takes the other fields as its values. */
 export type ImportFailure =
     | {

@@ -3,5 +3,4 @@
 export type KeyValueStore = {
     getItem(key: string): Promise<string | null>;
     setItem(key: string, value: string): Promise<void>;
-    removeItem(key: string): Promise<void>;
 };

@@ -36,6 +36,5 @@ jest.mock('@react-native-async-storage/async-storage', () => {
     return mockDefault({
         getItem: async (key) => device.items.get(key) ?? null,
         setItem: async (key, value) => void device.items.set(key, value),
-        removeItem: async (key) => void device.items.delete(key),
     });
 });

@@ -7,7 +7,7 @@ import Figure from '@/components/ui/Figure';
 import ProgressBar from '@/components/ui/ProgressBar';
 import RowGroup from '@/components/ui/RowGroup';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { bytesOf, stageOf, type RunningJob } from '@/i18n/dictionary-text';
+import { bytesOf, fractionOf, stageOf, type RunningJob } from '@/i18n/dictionary-text';
 
 // A running import: its stage, rows and bytes, and Cancel.
 
@@ -17,7 +17,7 @@ const ANNOUNCED_STEP_PERCENT = 25;
 export default function ImportProgressPanel({ job, onCancel }: { job: RunningJob; onCancel(): void }): ReactNode {
     const { t } = useTranslation();
     const stage = stageOf(job, t);
-    const fraction = job.cancelling ? null : job.progress.fraction;
+    const fraction = fractionOf(job);
     const percent = Math.floor((fraction ?? 0) * 100);
     const milestone = percent - (percent % ANNOUNCED_STEP_PERCENT);
     useAnnouncement(milestone > 0 ? `${stage}, ${milestone}%` : stage);

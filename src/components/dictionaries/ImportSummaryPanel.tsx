@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Figure from '@/components/ui/Figure';
 import Message from '@/components/ui/Message';
 import RowGroup from '@/components/ui/RowGroup';
-import type { ImportSummary } from '@/models/import';
+import { skippedCount, type ImportSummary } from '@/models/import';
 
 // A finished import: the entries that came in, and the rows that were skipped and why.
 
@@ -12,13 +12,12 @@ import type { ImportSummary } from '@/models/import';
 export default function ImportSummaryPanel({ name, summary }: { name: string; summary: ImportSummary }): ReactNode {
     const { t } = useTranslation();
     const { format, entries, skipped } = summary;
-    const skippedRows = skipped.reduce((sum, { count }) => sum + count, 0);
     return (
         <>
             <Message icon="check" tone="brand" title={t('job.imported')} help={name} />
             <RowGroup>
                 <Figure label={t('job.entries')} value={t('job.number', { value: entries })} />
-                <Figure label={t('job.skipped')} value={t('job.number', { value: skippedRows })} />
+                <Figure label={t('job.skipped')} value={t('job.number', { value: skippedCount(summary) })} />
                 {skipped.map(({ reason, count, first }) => (
                     <Figure
                         key={reason}

@@ -4,7 +4,7 @@ import { Pressable, Text, View } from 'react-native';
 
 import Icon from '@/components/ui/Icon';
 import ProgressBar from '@/components/ui/ProgressBar';
-import { stageOf, type RunningJob } from '@/i18n/dictionary-text';
+import { fractionOf, stageOf, type RunningJob } from '@/i18n/dictionary-text';
 
 // The import that is under way, in the list of dictionaries.
 
@@ -27,7 +27,7 @@ export default function RunningImportCard({ job, onPress }: { job: RunningJob; o
                 </View>
                 <Icon name="chevron-right" />
             </View>
-            <ProgressBar label={stage} fraction={job.cancelling ? null : job.progress.fraction} />
+            <ProgressBar label={stage} fraction={fractionOf(job)} />
         </Pressable>
     );
 }
