@@ -2,21 +2,23 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
-// The folders of src/, top to bottom. A folder imports only from those after it.
+// The folders of src/, top to bottom. A folder imports only from the lines after its own.
 const LAYERS = [
     ['screens'],
     ['components'],
     ['hooks'],
     ['context'],
-    ['styles', 'i18n'],
+    ['styles'],
+    ['i18n'],
     ['platform'],
-    ['importing'],
-    ['lookup'],
+    ['dictionaries'],
+    ['importing', 'lookup'],
+    ['dictionary-file'],
     ['storage'],
     ['ai'],
     ['models'],
 ];
-const PLAIN = ['importing', 'lookup', 'storage', 'ai', 'models'];
+const PLAIN = ['dictionaries', 'importing', 'lookup', 'dictionary-file', 'storage', 'ai', 'models'];
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
 const RELATIVE = { group: ['../*'], message: 'Import across folders with @/.' };
@@ -49,7 +51,21 @@ const missingOnHermes = (names) => names.map((name) => ({ ...name, message: 'Her
 module.exports = defineConfig([
     { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
     expoConfig,
-    { rules: { curly: ['error', 'all'] } },
+    {
+        rules: {
+            curly: ['error', 'all'],
+            'import/order': [
+                'error',
+                {
+                    groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+                    pathGroups: [{ pattern: '@/**', group: 'internal' }],
+                    pathGroupsExcludedImportTypes: [],
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
+        },
+    },
     {
         files: ['{src,scripts}/**/*.{ts,tsx}'],
         ignores: TESTS,
@@ -59,7 +75,7 @@ module.exports = defineConfig([
             '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
         },
     },
-    ...LAYERS.flatMap((layer, depth) => layer.map((folder) => importsOf(folder, LAYERS.slice(0, depth).flat()))),
+    ...LAYERS.flatMap((layer, depth) => layer.map((folder) => importsOf(folder, LAYERS.slice(0, depth + 1).flat()))),
     {
         files: ['src/**'],
         ignores: TESTS,

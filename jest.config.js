@@ -1,6 +1,7 @@
 // Plain TypeScript is tested on Node; screens and adapters under both phone presets.
 
-const moduleNameMapper = { '^@/assets/(.*)$': '<rootDir>/assets/$1', '^@/(.*)$': '<rootDir>/src/$1' };
+// The tests have a small sample of their own, which `globalSetup` builds.
+const moduleNameMapper = { '^@/assets/(sample.*)$': '<rootDir>/build/test-sample/$1', '^@/(.*)$': '<rootDir>/src/$1' };
 const ES_MODULES = '@exodus/bytes';
 
 const core = {
@@ -28,4 +29,7 @@ const phone = (platform) => ({
     ],
 });
 
-module.exports = { projects: [core, phone('ios'), phone('android')] };
+module.exports = {
+    globalSetup: '<rootDir>/test/support/build-test-sample.js',
+    projects: [core, phone('ios'), phone('android')],
+};

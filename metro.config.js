@@ -1,7 +1,6 @@
-const { execFileSync } = require('node:child_process');
-
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativewind } = require('nativewind/metro');
+const { execFileSync } = require('node:child_process');
 
 const appConfig = require('./app.config');
 

@@ -1,7 +1,6 @@
+const { AndroidConfig, withAndroidManifest, withAppDelegate, withDangerousMod } = require('expo/config-plugins');
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
-
-const { AndroidConfig, withAndroidManifest, withAppDelegate, withDangerousMod } = require('expo/config-plugins');
 
 // Keeps the app's data on the device: history and notes show which words were looked up, and a
 // dictionary would fill the user's cloud quota.

@@ -1,6 +1,5 @@
 import { mkdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-
 import sharp from 'sharp';
 
 // Renders assets/icons from assets/brand/mark.svg. Run it after changing the mark.

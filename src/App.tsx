@@ -12,21 +12,20 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createHttpNoteService } from '@/ai/http-note-service';
-import { fromEcdict } from '@/assets/sample.json';
-import Breakdown from '@/components/Breakdown';
 import ErrorBoundary from '@/components/ErrorBoundary';
+import ErrorPage from '@/components/ErrorPage';
 import { HistoryProvider } from '@/context/history-context';
 import { NoticeProvider } from '@/context/notice-context';
 import { PreferencesProvider } from '@/context/preferences-context';
 import { ServicesContext, type Services } from '@/context/services-context';
+import { openDictionaryStore } from '@/dictionaries/dictionary-store';
 import { useStartUp } from '@/hooks/use-start-up';
 import { createTranslator, deviceLanguage } from '@/i18n/i18n';
-import { openShelf } from '@/importing/shelf';
 import { buildSettings } from '@/platform/build-settings';
 import { openDeviceStorage } from '@/platform/device-storage';
+import { pickFile } from '@/platform/document-picker';
 import { watchOffline } from '@/platform/network';
 import { declareLanguage } from '@/platform/page-language';
-import { pickFile } from '@/platform/pick-file';
 import AppStack from '@/screens/AppStack';
 import { loadHistory, type HistoryItem } from '@/storage/history-storage';
 import { loadSettings } from '@/storage/settings-storage';
@@ -44,21 +43,24 @@ void SplashScreen.preventAutoHideAsync();
 async function openSession(translator: i18n): Promise<Session> {
     const [storage] = await Promise.all([openDeviceStorage(), loadFonts()]);
     const { appDb, store, folder } = storage;
-    const [shelf, history, settings] = await Promise.all([openShelf(storage), loadHistory(store), loadSettings(store)]);
+    const [dictionaryStore, history, settings] = await Promise.all([
+        openDictionaryStore(storage),
+        loadHistory(store),
+        loadSettings(store),
+    ]);
     await translator.changeLanguage(settings.uiLanguage ?? deviceLanguage());
 
     const { aiEndpoint: endpoint, aiModel: model, supportEmail, version } = buildSettings;
     const noteService = endpoint ? createHttpNoteService({ endpoint, model }) : null;
     return {
         services: {
-            shelf,
+            dictionaryStore,
             appDb,
             store,
             limits: folder.limits,
             noteService,
             supportEmail,
             version,
-            isSampleFromEcdict: fromEcdict,
             pickFile,
             watchOffline,
         },
@@ -89,7 +91,7 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
         // Only a reload lets go of what the failed start had opened.
         const help = t(Platform.OS === 'web' ? 'app.notStartedHelpWeb' : 'app.notStartedHelp');
         return (
-            <Breakdown title={t('app.notStarted')} help={help} error={startUp.error} onRetry={() => reloadAppAsync()} />
+            <ErrorPage title={t('app.notStarted')} help={help} error={startUp.error} onRetry={() => reloadAppAsync()} />
         );
     }
     const { services, queryClient, history, aiEnabled } = startUp.value;

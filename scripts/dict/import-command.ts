@@ -1,17 +1,16 @@
+import { SingleBar } from 'cli-progress';
+import { createInstance } from 'i18next';
 import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
-
-import { SingleBar } from 'cli-progress';
-import { createInstance } from 'i18next';
 
 import { importing } from '@/i18n/en/importing';
 import { runImport } from '@/importing/import-job';
 import { skippedCount, type ImportProgress, type ImportSummary } from '@/models/import';
 
+import { CommandError } from './command-error';
 import { fileAt, folderAt } from '../node/files';
 import { openSqliteInWorker } from '../node/sqlite-worker';
-import { CommandError } from './command-error';
 
 // `dict import`: converts a file into a database that is ready for "Import SQLite".
 
@@ -59,7 +58,7 @@ export async function importCommand(input: string, output: string, json: boolean
     const fileName = `.${basename(output)}.${process.pid}.partial`;
     const outcome = await runImport({
         file,
-        button: /\.(db|sqlite)3?$/i.test(input) ? 'sqlite' : 'csv',
+        expectedFormat: /\.(db|sqlite)3?$/i.test(input) ? 'sqlite' : 'csv',
         folder: folderAt(dirname(output), openSqliteInWorker),
         fileName,
         onProgress: (progress) => bar?.update(progress.fraction ?? 0, { line: progressLine(progress) }),

@@ -1,4 +1,6 @@
-import type { EntryDetail, Glossed, LookupResult, Sense } from '@/models/lookup';
+import type { EntryDetail, Sense } from '@/models/entry-detail';
+import type { Glossed } from '@/models/glossed';
+import type { LookupResult } from '@/models/lookup';
 
 // How the dict command prints a lookup: as fields for a program, or as text for a person.
 
@@ -18,7 +20,8 @@ const labelled = (label: string, items: string[]): string[] =>
 
 /** The result as the fields of a JSON line. */
 export function lookupFields(result: LookupResult): LookupFields {
-    const { kind, guesses } = result;
+    const { kind } = result;
+    const guesses = wordsOf(result.guesses);
     if (result.kind === 'exact') {
         const { word, spellings, bases } = result.entry;
         return { kind, words: [word, ...wordsOf(spellings)], guesses, bases: wordsOf(bases) };
@@ -60,5 +63,5 @@ export function lookupText(result: LookupResult): string {
         result.kind === 'exact'
             ? entryText(result.entry)
             : [HEADINGS[result.kind], ...rowsText('rows' in result ? result.rows : [])];
-    return [...labelled('Did you mean', result.guesses), ...body].join('\n');
+    return [...labelled('Did you mean', wordsOf(result.guesses)), ...body].join('\n');
 }

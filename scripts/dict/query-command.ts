@@ -1,26 +1,28 @@
 import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
+import { hasCurrentFormat } from '@/dictionary-file/schema';
 import { lookUp } from '@/lookup/look-up';
-import { hasCurrentFormat } from '@/lookup/schema';
 import { suggest } from '@/lookup/suggest';
+import type { LookupSources } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
-import { openSqlite } from '../node/sqlite';
 import { CommandError } from './command-error';
 import { lookupFields, lookupText, rowsText } from './output';
+import { withBundled } from '../node/lookup-sources';
+import { openSqlite } from '../node/sqlite';
 
 // `dict lookup` and `dict suggest`: one answer a query.
 
 type Answer = { fields: object; text: string };
 
 const ANSWERS = {
-    async lookup(db: SqlDatabase, query: string): Promise<Answer> {
-        const result = await lookUp(db, query);
+    async lookup(sources: LookupSources, query: string): Promise<Answer> {
+        const result = await lookUp(sources, query);
         return { fields: lookupFields(result), text: lookupText(result) };
     },
-    async suggest(db: SqlDatabase, query: string): Promise<Answer> {
-        const rows = await suggest(db, query);
+    async suggest(sources: LookupSources, query: string): Promise<Answer> {
+        const rows = await suggest(sources, query);
         return {
             fields: { words: rows.map(({ word }) => word) },
             text: rowsText(rows).join('\n') || 'No matching word',
@@ -52,16 +54,16 @@ export async function queryCommand(
     queries: string[],
     json: boolean,
 ): Promise<void> {
-    const db = await openDictionary(path);
+    const sources = withBundled(await openDictionary(path));
     for await (const query of queries.length > 0
         ? queries
         : createInterface({ input: process.stdin, crlfDelay: Infinity })) {
         const start = performance.now();
-        const { fields, text } = await ANSWERS[command](db, query).catch((error: Error) => {
+        const { fields, text } = await ANSWERS[command](sources, query).catch((error: Error) => {
             throw error.name === 'SqliteError' ? new CommandError(`${path} is damaged: ${error.message}`) : error;
         });
         const ms = Number((performance.now() - start).toFixed(3));
         console.log(json ? JSON.stringify({ query, ...fields, ms }) : `${text}\n`);
     }
-    await db.close();
+    await Promise.all([sources.dictionary.close(), sources.bundled.close()]);
 }

@@ -1,9 +1,9 @@
+import { parseForms } from '@/dictionary-file/exchange';
+import { stripKey } from '@/dictionary-file/keys';
+import { ENTRY_TABLE_COLUMNS } from '@/dictionary-file/schema';
 import { entry as chinese } from '@/i18n/zh/entry';
-import { parseForms } from '@/lookup/exchange';
-import { stripKey } from '@/lookup/keys';
-import { ENTRY_TABLE_COLUMNS } from '@/lookup/schema';
 import type { Entry } from '@/models/entry';
-import type { FormKind } from '@/models/lookup';
+import type { FormKind } from '@/models/entry-detail';
 
 import { openSqlite } from '../node/sqlite';
 
@@ -23,14 +23,14 @@ function basesByForm(entries: Pick<Entry, 'word' | 'exchange'>[]): Map<string, M
     return forms;
 }
 
-/** Writes a new database with the words of the dictionary `source`, or only its exam words, and their forms. */
-export async function writeSampleRows(source: string, target: string, examWordsOnly: boolean): Promise<void> {
+/** Writes a new database with the exam words of the dictionary `source` and their forms. */
+export async function writeSampleRows(source: string, target: string): Promise<void> {
     const db = openSqlite(target);
     await db.run('ATTACH ? AS source', [source]);
     await db.exec(`
         CREATE TABLE main.stardict (${ENTRY_TABLE_COLUMNS});
         BEGIN;
-        INSERT INTO main.stardict SELECT * FROM source.stardict WHERE ${examWordsOnly ? EXAM_VOCABULARY : 'TRUE'}`);
+        INSERT INTO main.stardict SELECT * FROM source.stardict WHERE ${EXAM_VOCABULARY}`);
     const entries = await db.all<Pick<Entry, 'word' | 'exchange'>>('SELECT word, exchange FROM main.stardict');
     const present = new Set(entries.map(({ word }) => word.toLowerCase()));
 

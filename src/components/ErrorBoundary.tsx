@@ -1,7 +1,7 @@
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { Translation } from 'react-i18next';
 
-import Breakdown from '@/components/Breakdown';
+import ErrorPage from '@/components/ErrorPage';
 
 // Catches what no screen expected. Nothing is reported anywhere.
 
@@ -23,7 +23,7 @@ export default class ErrorBoundary extends Component<PropsWithChildren, State> {
         return (
             <Translation>
                 {(t) => (
-                    <Breakdown
+                    <ErrorPage
                         title={t('app.crashed')}
                         help={t('app.crashedHelp')}
                         error={caught.error}

@@ -2,15 +2,15 @@ import { createContext } from 'react';
 
 import { useRequired } from '@/context/required-context';
 import type { AiNoteService } from '@/models/ai-note';
+import type { DictionaryStore } from '@/models/dictionary-store';
 import type { FolderLimits, PickedFile } from '@/models/files';
 import type { KeyValueStore } from '@/models/key-value';
-import type { Shelf } from '@/models/shelf';
 import type { SqlDatabase } from '@/models/sql';
 
 // What the interface needs from the device and the build, wired once at start-up.
 
 export type Services = {
-    shelf: Shelf;
+    dictionaryStore: DictionaryStore;
     appDb: SqlDatabase;
     store: KeyValueStore;
     /** Set only in a browser. */
@@ -19,8 +19,6 @@ export type Services = {
     noteService: AiNoteService | null;
     supportEmail: string | null;
     version: string;
-    /** Whether the sample is ECDICT's exam vocabulary, as in a store build, or the small model-written one. */
-    isSampleFromEcdict: boolean;
     pickFile(): Promise<PickedFile | null>;
     watchOffline(listener: (offline: boolean) => void): () => void;
 };

@@ -4,8 +4,7 @@ import { useHistory } from '@/context/history-context';
 import { useServices } from '@/context/services-context';
 import { useEscalate } from '@/hooks/use-escalate';
 import { lookUp, openHeadword } from '@/lookup/look-up';
-import type { LookupResult } from '@/models/lookup';
-import type { SqlDatabase } from '@/models/sql';
+import type { LookupResult, LookupSources } from '@/models/lookup';
 
 // Runs lookups on the active dictionary. Only the latest one is answered, and only searches go into history.
 
@@ -31,16 +30,19 @@ const KINDS_WITH_RESULTS: Answer['kind'][] = ['exact', 'similar', 'chinese'];
 
 /** The lookups of one screen. */
 export function useLookup(): Lookup {
-    const { shelf } = useServices();
+    const { dictionaryStore } = useServices();
     const { remember } = useHistory();
     const escalate = useEscalate();
     const latestTurn = useRef(0);
 
-    async function run(work: (db: SqlDatabase) => Promise<LookupResult>, isSearch: boolean): Promise<Answer | null> {
+    async function run(
+        work: (sources: LookupSources) => Promise<LookupResult>,
+        isSearch: boolean,
+    ): Promise<Answer | null> {
         const turn = ++latestTurn.current;
-        const dictionaryId = shelf.getState().active.id;
-        const read = await shelf.readActive(work).catch(escalate);
-        if (!read || turn !== latestTurn.current || dictionaryId !== shelf.getState().active.id) {
+        const dictionaryId = dictionaryStore.getState().active.id;
+        const read = await dictionaryStore.read(dictionaryId, work).catch(escalate);
+        if (!read || turn !== latestTurn.current || dictionaryId !== dictionaryStore.getState().active.id) {
             return null;
         }
         if (read.kind === 'unreadable') {
@@ -53,9 +55,9 @@ export function useLookup(): Lookup {
     }
 
     return {
-        search: (input) => run((db) => lookUp(db, input), true),
-        accept: (word) => run((db) => openHeadword(db, word), true),
-        follow: (word) => run((db) => openHeadword(db, word), false),
+        search: (input) => run((sources) => lookUp(sources, input), true),
+        accept: (word) => run((sources) => openHeadword(sources, word), true),
+        follow: (word) => run((sources) => openHeadword(sources, word), false),
         abandon: () => void ++latestTurn.current,
     };
 }

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { useLookup, type Answer, type InexactAnswer } from '@/hooks/use-lookup';
-import { useShelf } from '@/hooks/use-shelf';
 import { useSuggestions } from '@/hooks/use-suggestions';
-import type { Glossed } from '@/models/lookup';
+import type { Glossed } from '@/models/glossed';
 
 // The state of the Search screen: what is in the box, and what is shown under it.
 
@@ -23,7 +23,7 @@ type Search = {
 /** A search session. `open` gets the answers that need a screen of their own, while the list stays as it is. */
 export function useSearch(open: (answer: Answer | null) => void): Search {
     const lookup = useLookup();
-    const dictionaryId = useShelf((state) => state.active.id);
+    const dictionaryId = useDictionaries((state) => state.active.id);
     const [preset, setPreset] = useState({ text: '', serial: 0 });
     const [text, setText] = useState('');
     const [submitted, setSubmitted] = useState<{ dictionaryId: string; answer: Answer } | null>(null);

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/context/services-context';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { useEscalate } from '@/hooks/use-escalate';
-import { useShelf } from '@/hooks/use-shelf';
 import { suggest } from '@/lookup/suggest';
-import type { Glossed } from '@/models/lookup';
-import type { DictionaryRead } from '@/models/shelf';
+import type { DictionaryRead } from '@/models/dictionary-store';
+import type { Glossed } from '@/models/glossed';
 
 // Suggestions for what is being typed.
 
@@ -13,9 +13,9 @@ const TYPING_PAUSE_MS = 150;
 
 /** The latest suggestions from the active dictionary, which stay up while the next are fetched; null without text. */
 export function useSuggestions(text: string): DictionaryRead<Glossed[]> | null {
-    const { shelf } = useServices();
+    const { dictionaryStore } = useServices();
     const escalate = useEscalate();
-    const dictionaryId = useShelf((state) => state.active.id);
+    const dictionaryId = useDictionaries((state) => state.active.id);
     const [found, setFound] = useState<{ dictionaryId: string; read: DictionaryRead<Glossed[]> } | null>(null);
     const isBlank = text.trim() === '';
 
@@ -25,7 +25,7 @@ export function useSuggestions(text: string): DictionaryRead<Glossed[]> | null {
         }
         let isWanted = true;
         const timer = setTimeout(async () => {
-            const read = await shelf.readActive((db) => suggest(db, text)).catch(escalate);
+            const read = await dictionaryStore.read(dictionaryId, (sources) => suggest(sources, text)).catch(escalate);
             if (read && isWanted) {
                 setFound({ dictionaryId, read });
             }
@@ -34,7 +34,7 @@ export function useSuggestions(text: string): DictionaryRead<Glossed[]> | null {
             isWanted = false;
             clearTimeout(timer);
         };
-    }, [shelf, escalate, dictionaryId, text, isBlank]);
+    }, [dictionaryStore, escalate, dictionaryId, text, isBlank]);
 
     if (found && (isBlank || found.dictionaryId !== dictionaryId)) {
         setFound(null);

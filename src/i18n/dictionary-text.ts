@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { Dictionary } from '@/models/dictionary';
+import type { ImportJob } from '@/models/dictionary-store';
 import type { FolderLimits } from '@/models/files';
 import type { ImportFailure, ImportProgress } from '@/models/import';
-import type { ImportJob } from '@/models/shelf';
 
 // Dictionaries and imports, put into words.
 

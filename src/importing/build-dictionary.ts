@@ -1,13 +1,13 @@
+import { buildDerivedTables } from '@/dictionary-file/derived-tables';
+import { stampFormat } from '@/dictionary-file/schema';
 import type { ByteStream } from '@/importing/byte-stream';
-import { loadCsv } from '@/importing/csv-import';
+import { loadCsv } from '@/importing/csv/load-csv';
 import { ImportError } from '@/importing/import-error';
 import { indexEntries, verifyEntries } from '@/importing/indexes';
 import type { Source } from '@/importing/source';
-import { copyDatabase } from '@/importing/sqlite-copy';
-import { loadDatabase } from '@/importing/sqlite-import';
+import { copyDatabase } from '@/importing/sqlite/copy';
+import { loadDatabase } from '@/importing/sqlite/load-database';
 import type { Tracker } from '@/importing/tracker';
-import { stampFormat } from '@/lookup/schema';
-import { buildSideTables } from '@/lookup/side-tables';
 import type { DictionaryFolder } from '@/models/files';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -24,7 +24,7 @@ async function finish(db: SqlDatabase, rows: number, tracker: Tracker): Promise<
     }
     const entries = rows - (await indexEntries(db, tracker));
     tracker.step({ stage: 'ranking', rows: entries, fraction: 0 });
-    await buildSideTables(db, (fraction) => tracker.step({ fraction }));
+    await buildDerivedTables(db, (fraction) => tracker.step({ fraction }));
 
     tracker.enter('verifying');
     await verifyEntries(db, entries);

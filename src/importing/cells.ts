@@ -1,4 +1,4 @@
-import { fold, normalise } from '@/lookup/keys';
+import { fold, normalise } from '@/dictionary-file/keys';
 import type { SkipReason } from '@/models/import';
 
 // Turns cells, as ECDICT and spreadsheets write them, into stored values.

@@ -1,7 +1,6 @@
-import { gzipSync } from 'node:zlib';
-
 import * as fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
+import { gzipSync } from 'node:zlib';
 
 import { importResult, withReads } from '../../test/support/dictionary';
 import { databaseOf, numberedCsv } from '../../test/support/fixtures';
@@ -18,13 +17,13 @@ const withFolder =
     (fields) =>
     ({ folder }) => ({ folder: { ...folder, ...fields } });
 
-describe.each(['csv', 'sqlite'])('under the %s button', (button) => {
+describe.each(['csv', 'sqlite'])('when %s is expected', (expectedFormat) => {
     test.each([
         ['a CSV', CSV, 'csv'],
         ['a database', DATABASE, 'sqlite'],
         ['a zip', ZIP, 'csv'],
     ])('%s imports', async (_, content, format) => {
-        expect(await importResult(content, () => ({ button }))).toMatchObject({ format, entries: 3 });
+        expect(await importResult(content, () => ({ expectedFormat }))).toMatchObject({ format, entries: 3 });
     });
 
     test.each([
@@ -34,14 +33,19 @@ describe.each(['csv', 'sqlite'])('under the %s button', (button) => {
         ['xls', 'spreadsheet', latin1('\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1')],
         ['mdx', 'otherDictionary', Buffer.concat([Buffer.from([0, 0, 2, 10]), Buffer.from('<Dictionary ', 'utf16le')])],
     ])('a %s file is refused by name', async (type, reason, content) => {
-        expect(await importResult(content, () => ({ button }))).toEqual({ failure: { reason, type }, files: [] });
+        expect(await importResult(content, () => ({ expectedFormat }))).toEqual({
+            failure: { reason, type },
+            files: [],
+        });
     });
 });
 
 test.each(['', 'some notes', latin1('\x89PNG')])(
-    'under the sqlite button, %j is no compatible file',
+    'under the sqlite expectedFormat, %j is no compatible file',
     async (content) => {
-        expect((await importResult(content, () => ({ button: 'sqlite' }))).failure).toEqual({ reason: 'incompatible' });
+        expect((await importResult(content, () => ({ expectedFormat: 'sqlite' }))).failure).toEqual({
+            reason: 'incompatible',
+        });
     },
 );
 

@@ -1,7 +1,7 @@
 import { buildDictionary } from '@/importing/build-dictionary';
 import { refuseUnreadable, type ByteStream } from '@/importing/byte-stream';
 import { failureOf } from '@/importing/import-error';
-import { measureRoom } from '@/importing/room';
+import { measureLimits } from '@/importing/size-limits';
 import { openSource, type Source } from '@/importing/source';
 import { createTracker, type ImportWatcher, type Tracker } from '@/importing/tracker';
 import type { ByteReader, DictionaryFolder, PickedFile } from '@/models/files';
@@ -12,7 +12,7 @@ import type { ImportFailure, ImportFormat, ImportOutcome, ImportSummary } from '
 export type ImportRequest = ImportWatcher & {
     file: PickedFile;
     /** Which kind of file the user meant to pick. */
-    button: ImportFormat;
+    expectedFormat: ImportFormat;
     folder: DictionaryFolder;
     /** The file to write. It is removed again unless the import succeeds. */
     fileName: string;
@@ -26,13 +26,13 @@ export type ImportRequest = ImportWatcher & {
 const GARBLED: ImportFailure['reason'][] = ['notUtf8', 'damagedRow', 'unclosedQuote'];
 
 /** The source's bytes, with each piece counted against the limits and reported. */
-function metered({ bytes, size, format }: Source, checkRoom: (size: number) => void, tracker: Tracker): ByteStream {
+function metered({ bytes, size, format }: Source, checkSize: (size: number) => void, tracker: Tracker): ByteStream {
     const stage = format === 'csv' ? 'reading' : 'copying';
     let done = 0;
     return async () => {
         const piece = await bytes();
         done += piece?.length ?? 0;
-        checkRoom(done);
+        checkSize(done);
         tracker.step({ stage, bytes: done, totalBytes: size, fraction: size ? done / size : null });
         return piece;
     };
@@ -40,13 +40,13 @@ function metered({ bytes, size, format }: Source, checkRoom: (size: number) => v
 
 async function importFrom(reader: ByteReader, request: ImportRequest): Promise<ImportSummary> {
     const tracker = createTracker(request);
-    const source = await openSource(reader, request.file.size, request.button);
-    const checkRoom = await measureRoom(request.folder, source.format);
-    checkRoom(source.size ?? 0);
+    const source = await openSource(reader, request.file.size, request.expectedFormat);
+    const checkSize = await measureLimits(request.folder, source.format);
+    checkSize(source.size ?? 0);
     tracker.step({ totalBytes: source.size });
     await request.onStart?.(source.format);
 
-    const bytes = metered(source, checkRoom, tracker);
+    const bytes = metered(source, checkSize, tracker);
     const entries = await buildDictionary(source, bytes, request, tracker).catch(async (error: unknown) => {
         const suspectsZip = source.zipped && GARBLED.includes(failureOf(error).reason);
         while (suspectsZip && (await bytes())) {

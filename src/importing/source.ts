@@ -1,10 +1,10 @@
 import { gather, rewound, streamRange, type ByteStream } from '@/importing/byte-stream';
-import { findCsvHeader, HEADER_SEARCH_BYTES, type CsvHeader } from '@/importing/csv-header';
+import { findCsvHeader, HEADER_SEARCH_BYTES, type CsvHeader } from '@/importing/csv/header';
 import { fileTypeOf } from '@/importing/file-type';
 import { ImportError } from '@/importing/import-error';
-import { checkDatabaseLength } from '@/importing/sqlite-copy';
-import { findZipMember } from '@/importing/zip-directory';
-import { streamZipMember } from '@/importing/zip-stream';
+import { checkDatabaseLength } from '@/importing/sqlite/copy';
+import { findZipMember } from '@/importing/zip/directory';
+import { streamZipMember } from '@/importing/zip/stream';
 import type { ByteReader } from '@/models/files';
 import type { ImportFormat } from '@/models/import';
 
@@ -24,7 +24,7 @@ async function identify(
     stream: ByteStream,
     size: number | null,
     zipped: boolean,
-    button: ImportFormat,
+    expectedFormat: ImportFormat,
 ): Promise<Source | 'zip'> {
     const head = await gather(stream, HEADER_SEARCH_BYTES);
     const content = { bytes: rewound(head, stream), size, zipped };
@@ -43,13 +43,17 @@ async function identify(
         return { ...content, format: type, header: findCsvHeader(head) };
     } catch (error) {
         // Advice about CSV headers and encodings would puzzle someone who meant to pick a database.
-        throw button === 'sqlite' ? new ImportError({ reason: 'incompatible' }) : error;
+        throw expectedFormat === 'sqlite' ? new ImportError({ reason: 'incompatible' }) : error;
     }
 }
 
 /** Opens the file's content, or refuses it. Either button takes either format. */
-export async function openSource(reader: ByteReader, size: number | null, button: ImportFormat): Promise<Source> {
-    const plain = await identify(streamRange(reader, 0, size, PIECE_BYTES), size, false, button);
+export async function openSource(
+    reader: ByteReader,
+    size: number | null,
+    expectedFormat: ImportFormat,
+): Promise<Source> {
+    const plain = await identify(streamRange(reader, 0, size, PIECE_BYTES), size, false, expectedFormat);
     if (plain !== 'zip') {
         return plain;
     }
@@ -58,7 +62,7 @@ export async function openSource(reader: ByteReader, size: number | null, button
         throw new ImportError({ reason: 'unreadable' });
     }
     const member = await findZipMember(reader, size);
-    const unpacked = await identify(streamZipMember(reader, member), member.size, true, button);
+    const unpacked = await identify(streamZipMember(reader, member), member.size, true, expectedFormat);
     if (unpacked === 'zip') {
         throw new ImportError({ reason: 'zipContents' });
     }

@@ -1,8 +1,11 @@
-import { correct, type PhraseKey } from '@/lookup/corrections';
-import { stripKey, unaccent } from '@/lookup/keys';
-import { MAX_GUESSES } from '@/lookup/rank-corrections';
-import { distinct, findReadings } from '@/lookup/readings';
-import { withoutClitic } from '@/lookup/stems';
+import { normalise, stripKey, unaccent } from '@/dictionary-file/keys';
+import { withoutClitic } from '@/lookup/deinflection';
+import { listOf } from '@/lookup/rows';
+import { distinct, findCitationForms } from '@/lookup/spelling/citation-forms';
+import { correct, type PhraseKey } from '@/lookup/spelling/corrections';
+import { MAX_GUESSES } from '@/lookup/spelling/rank-corrections';
+import type { Glossed } from '@/models/glossed';
+import type { LookupSources } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
 
 // "Did you mean" for a query that is no headword: base forms, the words of a pasted run, and corrections.
@@ -37,14 +40,13 @@ function hardest(words: string[], count: number): string[] {
     return words.filter((word) => kept.includes(word));
 }
 
-/** The chips for a miss, in at most three statements. `respelt` says that a headword has the query's strip key. */
-export async function guess(db: SqlDatabase, query: string, respelt: boolean): Promise<string[]> {
+async function guessWords(db: SqlDatabase, query: string, respelt: boolean): Promise<string[]> {
     const bare = BARE.exec(unaccent(query).replace(NUMBER_ENDING, '$1'))?.[0];
     if (!bare) {
         return [];
     }
     const words = distinct(bare.match(WORD) ?? []);
-    const readings = await findReadings(db, distinct([bare, ...words, ...words.flatMap(partsOf)]));
+    const readings = await findCitationForms(db, distinct([bare, ...words, ...words.flatMap(partsOf)]));
     const headwordOf = (text: string): string | undefined => readings.get(text)?.[0];
     const known = unaccent(headwordOf(bare) ?? '') === bare;
     const whole = (readings.get(bare) ?? []).slice(0, known ? 1 : MAX_WHOLE_READINGS);
@@ -68,4 +70,9 @@ export async function guess(db: SqlDatabase, query: string, respelt: boolean): P
         (word, place) => !leading.includes(word) && (word.length > 1 || (place === 0 && /[ai]/i.test(word))),
     );
     return [...leading, ...hardest(worthwhile, MAX_GUESSES - leading.length)];
+}
+
+/** The guesses for input that is no headword. `respelt` says that a headword has its strip key. */
+export async function guess({ dictionary }: LookupSources, typed: string, respelt: boolean): Promise<Glossed[]> {
+    return listOf(dictionary, await guessWords(dictionary, normalise(typed), respelt));
 }

@@ -1,56 +1,54 @@
+import { hasChinese, normalise, stripKey, tidy } from '@/dictionary-file/keys';
+import { lookUpChinese } from '@/lookup/chinese/look-up-chinese';
+import { openEntry } from '@/lookup/entry/open-entry';
 import { guess } from '@/lookup/guesses';
-import { hasChinese, normalise, readInput, stripKey, tidy } from '@/lookup/keys';
+import { readInput } from '@/lookup/input';
 import { findMatches, type Match } from '@/lookup/matches';
-import { openEntry } from '@/lookup/open-entry';
 import { findByKeyPrefix } from '@/lookup/prefixes';
-import { findByChinese } from '@/lookup/reverse';
 import { toList } from '@/lookup/rows';
-import type { LookupResult } from '@/models/lookup';
-import type { SqlDatabase } from '@/models/sql';
+import type { LookupResult, LookupSources } from '@/models/lookup';
 
 // The lookup order: an exact match, then an equal strip key, then a strip key that starts with the query's.
 
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
-/** Shorter than this, the Latin letters of a Chinese query are part of a Chinese word: T恤, 卡拉OK. */
-const MIN_MIXED_KEY_LETTERS = 3;
-
-async function resolveMiss(db: SqlDatabase, query: string, key: string, sameKey: Match[]): Promise<LookupResult> {
-    const chinese = hasChinese(query);
-    const meanings = chinese ? await findByChinese(db, query) : [];
-    if (meanings.length > 0) {
-        return { query, guesses: [], kind: 'chinese', rows: meanings };
+/** `typed` keeps the input's case, and `sameKey` has the headwords with its strip key. */
+async function resolveMiss(sources: LookupSources, typed: string, sameKey: Match[]): Promise<LookupResult> {
+    const query = normalise(typed);
+    const key = stripKey(query);
+    const chinese = hasChinese(query) ? await lookUpChinese(sources, query, key) : null;
+    if (chinese || !key) {
+        return chinese ?? { query, guesses: [], kind: 'none' };
     }
-    if (key.length < (chinese ? MIN_MIXED_KEY_LETTERS : 1)) {
-        return { query, guesses: [], kind: 'none' };
-    }
-    const rows = toList(sameKey.length > 0 ? sameKey : await findByKeyPrefix(db, key));
-    const guesses = chinese ? [] : await guess(db, query, sameKey.length > 0);
+    const rows = toList(sameKey.length > 0 ? sameKey : await findByKeyPrefix(sources.dictionary, key));
+    const guesses = hasChinese(query) ? [] : await guess(sources, typed, sameKey.length > 0);
     return rows.length > 0 ? { query, guesses, kind: 'similar', rows } : { query, guesses, kind: 'none' };
 }
 
 /** `spelling` breaks a tie between exact hits, byte for byte or else by its case. */
-async function resolve(db: SqlDatabase, spelling: string): Promise<LookupResult> {
+async function resolve(sources: LookupSources, spelling: string): Promise<LookupResult> {
     const query = normalise(spelling);
     const key = stripKey(query);
-    const { exact, sameKey } = await findMatches(db, query, key);
+    const { exact, sameKey } = await findMatches(sources.dictionary, query, key);
     const hit =
         exact.find(({ word }) => word === spelling) ?? exact.find(({ word }) => tidy(word) === spelling) ?? exact[0];
     if (hit) {
-        return openEntry(db, query, hit, [...sameKey, ...exact]);
+        return openEntry(sources, query, hit, [...sameKey, ...exact]);
     }
     // Only a supposed headword gets here uncut or with no letter.
     const searchable = LETTER_OR_DIGIT.test(query) && readInput(spelling) === tidy(spelling);
-    return searchable ? resolveMiss(db, query, key, sameKey) : lookUp(db, spelling);
+    return searchable ? resolveMiss(sources, spelling, sameKey) : lookUp(sources, spelling);
 }
 
 /** Looks up what the user typed, cut to 64 characters. An exact hit takes at most three statements, a miss five. */
-export async function lookUp(db: SqlDatabase, input: string): Promise<LookupResult> {
+export async function lookUp(sources: LookupSources, input: string): Promise<LookupResult> {
     const typed = readInput(input);
-    return LETTER_OR_DIGIT.test(typed) ? resolve(db, typed) : { query: normalise(typed), guesses: [], kind: 'invalid' };
+    return LETTER_OR_DIGIT.test(typed)
+        ? resolve(sources, typed)
+        : { query: normalise(typed), guesses: [], kind: 'invalid' };
 }
 
 /** Opens that very headword, however long and even with no letter in it. Without one, it takes the usual steps. */
-export function openHeadword(db: SqlDatabase, word: string): Promise<LookupResult> {
-    return resolve(db, word);
+export function openHeadword(sources: LookupSources, word: string): Promise<LookupResult> {
+    return resolve(sources, word);
 }

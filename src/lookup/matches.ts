@@ -1,4 +1,5 @@
-import { CORPUS_RANK, isHeadword, MARKED, MAX_ROWS, MEANING, type MeaningRow, RANK } from '@/lookup/rows';
+import { CORPUS_RANK, MARKED, RANK } from '@/dictionary-file/ranks';
+import { isHeadword, MAX_ROWS, MEANING, type MeaningRow } from '@/lookup/rows';
 import { type Entry, NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
 

@@ -1,4 +1,5 @@
-import { isHeadword, MAX_ROWS, MEANING, type MeaningRow, TRANSLATED } from '@/lookup/rows';
+import { TRANSLATED } from '@/dictionary-file/ranks';
+import { isHeadword, MAX_ROWS, MEANING, type MeaningRow } from '@/lookup/rows';
 import type { SqlDatabase } from '@/models/sql';
 
 // Headwords by how they start: frequent words first, then the rest alphabetically.

@@ -1,15 +1,17 @@
 import * as fc from 'fast-check';
 
+import { lookUp } from '@/lookup/look-up';
+import { editsOf } from '@/lookup/spelling/edits';
+import { suggest } from '@/lookup/suggest';
+
 import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { referenceFor } from '../../scripts/bench/lookup-reference';
-import { dictionaryOf } from '../../test/support/dictionary';
+import { sourcesOf } from '../../test/support/dictionary';
 import { LOOKUP_ROWS } from '../../test/support/lookup-rows';
-import { lookUp } from '@/lookup/look-up';
-import { slipsOf } from '@/lookup/slips';
-import { suggest } from '@/lookup/suggest';
 
 // Seeded random dictionaries and queries. Three letters make collisions of case, spacing and prefix common.
 
+const listed = (rows) => rows.map(({ word }) => word);
 const text = (maxLength) => fc.string({ unit: fc.constantFrom(..."aabbAB1 -'%_"), minLength: 1, maxLength });
 const rank = fc.constantFrom(0, 0, 0, 0, 5, 5, 70, 30000);
 const row = fc.record({ word: text(6).map((word) => word.trim().replace(/ +/g, ' ')), frq: rank, bnc: rank });
@@ -22,17 +24,16 @@ function randomRows(seed) {
 describe.each([1, 2, 3])('random dictionary %i', (seed) => {
     const rows = randomRows(seed);
     const queries = fc.sample(text(7), { seed: seed + 100, numRuns: 300 });
-    let db;
+    let sources;
     beforeAll(async () => {
-        db = await dictionaryOf(rows);
+        sources = await sourcesOf(rows);
     });
-    afterAll(() => db.close());
 
     test('the three steps agree with a naive version', async () => {
         const agrees = referenceFor(rows);
         const kinds = new Set();
         for (const query of queries) {
-            const result = await lookUp(db, query);
+            const result = await lookUp(sources, query);
             kinds.add(result.kind);
             expect([query, agrees(query, result)]).toEqual([query, true]);
         }
@@ -47,7 +48,7 @@ describe.each([1, 2, 3])('random dictionary %i', (seed) => {
             };
             const starting = rows.filter(({ word }) => word.toLowerCase().startsWith(prefix));
             if (starting.length > 0) {
-                const found = (await suggest(db, prefix)).map(({ word }) => rows.find((one) => one.word === word));
+                const found = (await suggest(sources, prefix)).map(({ word }) => rows.find((one) => one.word === word));
                 expect(found.map(placeOf)).toEqual(starting.map(placeOf).sort().slice(0, 20));
             }
         }
@@ -55,11 +56,10 @@ describe.each([1, 2, 3])('random dictionary %i', (seed) => {
 });
 
 describe('any input', () => {
-    let db;
+    let sources;
     beforeAll(async () => {
-        db = await dictionaryOf(LOOKUP_ROWS);
+        sources = await sourcesOf(LOOKUP_ROWS);
     });
-    afterAll(() => db.close());
 
     test('any spacing, hyphenation or case of a headword reaches it', async () => {
         const headword = fc.constantFrom(
@@ -72,15 +72,18 @@ describe('any input', () => {
                 const typed = letters.map(
                     (letter, at) => ((upper >> at) & 1 ? letter.toUpperCase() : letter) + between[at],
                 );
-                expect(wordsOf(await lookUp(db, typed.join('')))).toContain(word);
+                expect(wordsOf(await lookUp(sources, typed.join('')))).toContain(word);
             }),
             { seed: 4, numRuns: 300 },
         );
     });
 
-    test('every slip of a word offers it', async () => {
-        for (const slip of slipsOf('helmet')) {
-            expect([slip, (await lookUp(db, slip)).guesses]).toEqual([slip, expect.arrayContaining(['helmet'])]);
+    test('every edit of a word offers it', async () => {
+        for (const edit of editsOf('helmet')) {
+            expect([edit, listed((await lookUp(sources, edit)).guesses)]).toEqual([
+                edit,
+                expect.arrayContaining(['helmet']),
+            ]);
         }
     });
 
@@ -92,10 +95,10 @@ describe('any input', () => {
         );
         await fc.assert(
             fc.asyncProperty(fc.array(piece), fc.constantFrom('', ' '), async (pieces, gap) => {
-                const result = await lookUp(db, pieces.join(gap));
-                const suggested = (await suggest(db, pieces.join(gap))).map(({ word }) => word);
+                const result = await lookUp(sources, pieces.join(gap));
+                const suggested = (await suggest(sources, pieces.join(gap))).map(({ word }) => word);
                 for (const [words, limit] of [
-                    [result.guesses, 5],
+                    [listed(result.guesses), 5],
                     [wordsOf(result), 21],
                     [suggested, 20],
                 ]) {
@@ -107,16 +110,19 @@ describe('any input', () => {
     });
 });
 
-test('a rare headword one slip from a common word offers it, wherever the slip is', async () => {
-    const slips = [...new Set(slipsOf('receive', 'ex'))];
-    const db = await dictionaryOf(
-        [{ word: 'receive', frq: 500 }, { word: 'recxxve' }, ...slips.map((word) => ({ word }))].map((one) => ({
+test('a rare headword one edit from a common word offers it, wherever the edit is', async () => {
+    const edits = [...new Set(editsOf('receive', 'ex'))];
+    const sources = await sourcesOf(
+        [{ word: 'receive', frq: 500 }, { word: 'recxxve' }, ...edits.map((word) => ({ word }))].map((one) => ({
             ...one,
             translation: '词',
         })),
     );
-    for (const slip of slips) {
-        expect([slip, await lookUp(db, slip)]).toMatchObject([slip, { kind: 'exact', guesses: ['receive'] }]);
+    for (const edit of edits) {
+        expect([edit, await lookUp(sources, edit)]).toMatchObject([
+            edit,
+            { kind: 'exact', guesses: [{ word: 'receive' }] },
+        ]);
     }
-    expect((await lookUp(db, 'recxxve')).guesses).toEqual([]);
+    expect(listed((await lookUp(sources, 'recxxve')).guesses)).toEqual([]);
 });

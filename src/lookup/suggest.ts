@@ -1,13 +1,14 @@
-import { hasChinese, normalise, readInput, stripKey, tidy } from '@/lookup/keys';
+import { hasChinese, normalise, stripKey, tidy } from '@/dictionary-file/keys';
+import { readInput } from '@/lookup/input';
 import { findByKeyPrefix, findByPrefix } from '@/lookup/prefixes';
 import { toList } from '@/lookup/rows';
-import type { Glossed } from '@/models/lookup';
-import type { SqlDatabase } from '@/models/sql';
+import type { Glossed } from '@/models/glossed';
+import type { LookupSources } from '@/models/lookup';
 
 // Suggestions while the user types.
 
 /** Up to 20 headwords: the typed word, then frequent words that start with it, then the rest alphabetically. */
-export async function suggest(db: SqlDatabase, input: string): Promise<Glossed[]> {
+export async function suggest({ dictionary: db }: LookupSources, input: string): Promise<Glossed[]> {
     const typed = readInput(input);
     const prefix = normalise(typed);
     if (!prefix) {

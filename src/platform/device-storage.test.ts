@@ -1,12 +1,11 @@
-import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-
 import { strToU8, zipSync } from 'fflate';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 
-import { openShelf } from '@/importing/shelf';
+import { openDictionaryStore } from '@/dictionaries/dictionary-store';
 import { lookUp } from '@/lookup/look-up';
 import { openDeviceStorage } from '@/platform/device-storage';
-import { pickFile } from '@/platform/pick-file';
+import { pickFile } from '@/platform/document-picker';
 
 import { databaseOf, numberedCsv } from '../../test/support/fixtures';
 import { dictionaryPath, importedFiles, offerFile, phone, pickerCopies, restartPhone } from '../../test/support/phone';
@@ -16,12 +15,14 @@ const DATABASE = () =>
     databaseOf(`CREATE TABLE stardict (word, translation); INSERT INTO stardict VALUES ('word11999', '词')`);
 const onAndroid = (name, tests) => Platform.OS === 'android' && describe(name, tests);
 
-const launch = async () => openShelf(await openDeviceStorage());
-const kindOf = async (shelf, word) => (await shelf.readActive((db) => lookUp(db, word))).value?.kind;
+const launch = async () => openDictionaryStore(await openDeviceStorage());
+const kindOf = async (dictionaryStore, word) =>
+    (await dictionaryStore.read(dictionaryStore.getState().answering.id, (sources) => lookUp(sources, word))).value
+        ?.kind;
 
-async function importOffered(shelf) {
-    await shelf.importFile(await pickFile(), 'csv');
-    return shelf.getState().job;
+async function importOffered(dictionaryStore) {
+    await dictionaryStore.importFile(await pickFile(), 'csv');
+    return dictionaryStore.getState().job;
 }
 
 test('the sample works at the first launch, and is put back if its file is lost or damaged', async () => {
@@ -40,16 +41,16 @@ test.each([
 ])('%s imports, outlasts a restart and can be deleted while in use', async (_, content) => {
     const original = offerFile('我的 words%20#1.bin', content());
     const before = readFileSync(original);
-    let shelf = await launch();
-    await shelf.activate((await importOffered(shelf)).dictionaryId);
+    let dictionaryStore = await launch();
+    await dictionaryStore.activate((await importOffered(dictionaryStore)).dictionaryId);
     expect(readFileSync(original).equals(before)).toBe(true);
     expect(pickerCopies()).toEqual([]);
     expect(phone.handles.size).toBe(0);
 
     restartPhone();
-    shelf = await launch();
-    const reading = kindOf(shelf, 'word11999');
-    await shelf.remove(shelf.getState().active.id);
+    dictionaryStore = await launch();
+    const reading = kindOf(dictionaryStore, 'word11999');
+    await dictionaryStore.remove(dictionaryStore.getState().active.id);
     expect(await reading).toBe('exact');
     expect(importedFiles()).toEqual([]);
 });
@@ -57,9 +58,9 @@ test.each([
 test('a batch leaves for SQLite before the next piece is parsed, through one prepared statement', async () => {
     const calls = [];
     offerFile('words.csv', numberedCsv(30_000));
-    const shelf = await launch();
+    const dictionaryStore = await launch();
     phone.beforeCall = async (name, sql) => void (sql.includes('INSERT INTO stardict') && calls.push(name));
-    await importOffered(shelf);
+    await importOffered(dictionaryStore);
     expect(calls).toEqual(['prepare', ...Array(6).fill('run')]);
 });
 
@@ -95,10 +96,10 @@ test('a disk that fills during the copy says so and leaves no file', async () =>
 
 test('the launch after an ended import removes its file and the picker copy, never the original', async () => {
     const original = offerFile('words.csv', CSV);
-    const shelf = await launch();
+    const dictionaryStore = await launch();
     await new Promise((ended) => {
         phone.beforeCall = async (_, sql) => sql.includes('CREATE INDEX') && new Promise(() => ended());
-        void importOffered(shelf);
+        void importOffered(dictionaryStore);
     });
     restartPhone();
     expect(importedFiles()).toHaveLength(1);

@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 
 import sampleAsset from '@/assets/sample.db';
 import { entryCount, fileName } from '@/assets/sample.json';
-import type { ShelfStorage } from '@/importing/shelf-records';
+import type { DeviceStorage } from '@/dictionaries/records';
 import { copyAsset, dictionaryFolder, openAppDatabase } from '@/platform/dictionary-folder';
 import { removePickerCopies } from '@/platform/picked-file';
 import { migrateAppDatabase } from '@/storage/app-database';
@@ -11,7 +11,7 @@ import { migrateAppDatabase } from '@/storage/app-database';
 // Everything that the app keeps on the device.
 
 /** Opens the device's storage at launch. Rejects where it can't be had, as in a second browser tab. */
-export async function openDeviceStorage(): Promise<ShelfStorage> {
+export async function openDeviceStorage(): Promise<DeviceStorage> {
     // The system also empties its temporary folder in time.
     await removePickerCopies().catch(() => {});
     const appDb = await openAppDatabase();

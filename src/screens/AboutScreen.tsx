@@ -6,7 +6,7 @@ import EcdictLink from '@/components/dictionaries/EcdictLink';
 import Card from '@/components/ui/Card';
 import Page from '@/components/ui/Page';
 import RowGroup from '@/components/ui/RowGroup';
-import Section from '@/components/ui/Section';
+import TitledBlock from '@/components/ui/TitledBlock';
 import { useServices } from '@/context/services-context';
 import { ECDICT_LICENCE } from '@/models/ecdict-licence';
 
@@ -15,7 +15,7 @@ import { ECDICT_LICENCE } from '@/models/ecdict-licence';
 /** The About screen. */
 export default function AboutScreen(): ReactNode {
     const { t } = useTranslation();
-    const { version, isSampleFromEcdict } = useServices();
+    const { version } = useServices();
     return (
         <Page>
             <View className="gap-1 px-2 pt-2">
@@ -27,29 +27,27 @@ export default function AboutScreen(): ReactNode {
                 </Text>
                 <Text className="pt-1 text-center text-body text-ink-soft">{t('about.promise')}</Text>
             </View>
-            <Section title={t('about.data')}>
+            <TitledBlock title={t('about.data')}>
                 <RowGroup>
                     <View className="gap-3 p-3.5">
                         <Text className="text-body text-ink">{t('about.ecdict')}</Text>
-                        <Text className="text-body text-ink">
-                            {t(isSampleFromEcdict ? 'about.ecdictSample' : 'about.writtenSample')}
-                        </Text>
+                        <Text className="text-body text-ink">{t('about.ecdictSample')}</Text>
                     </View>
                     <EcdictLink />
                 </RowGroup>
-            </Section>
-            <Section title={t('about.credits')}>
+            </TitledBlock>
+            <TitledBlock title={t('about.credits')}>
                 <Card>
                     <Text className="text-body text-ink">{t('about.creditsText')}</Text>
                 </Card>
-            </Section>
-            <Section title={t('about.licence')}>
+            </TitledBlock>
+            <TitledBlock title={t('about.licence')}>
                 <Card>
                     <Text selectable lang="en" className="text-caption text-ink-soft">
                         {ECDICT_LICENCE}
                     </Text>
                 </Card>
-            </Section>
+            </TitledBlock>
         </Page>
     );
 }

@@ -8,7 +8,7 @@ import { Keyboard, Platform, useColorScheme, View } from 'react-native';
 import NoticeBar from '@/components/NoticeBar';
 import IconButton from '@/components/ui/IconButton';
 import { useNotice } from '@/context/notice-context';
-import { useShelf } from '@/hooks/use-shelf';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import AboutScreen from '@/screens/AboutScreen';
 import DictionariesScreen from '@/screens/DictionariesScreen';
 import EntryScreen from '@/screens/EntryScreen';
@@ -58,8 +58,8 @@ function useNavigationTheme(): Theme {
 export default function AppStack(): ReactNode {
     const { t } = useTranslation();
     const theme = useNavigationTheme();
-    const activeId = useShelf((state) => state.active.id);
-    const isImporting = useShelf((state) => state.job?.state === 'running');
+    const activeId = useDictionaries((state) => state.active.id);
+    const isImporting = useDictionaries((state) => state.job?.state === 'running');
 
     const shared: OptionsOf = ({ navigation }) => ({
         headerTitleAlign: 'center',

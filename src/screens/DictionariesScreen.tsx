@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import DictionaryCard from '@/components/dictionaries/DictionaryCard';
 import DownloadGuide from '@/components/dictionaries/DownloadGuide';
 import RunningImportCard from '@/components/dictionaries/RunningImportCard';
+import ActionRow from '@/components/ui/ActionRow';
 import Button from '@/components/ui/Button';
 import Page from '@/components/ui/Page';
-import Row from '@/components/ui/Row';
 import RowGroup from '@/components/ui/RowGroup';
-import Section from '@/components/ui/Section';
+import TitledBlock from '@/components/ui/TitledBlock';
 import { useNotify } from '@/context/notice-context';
 import { useServices } from '@/context/services-context';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { useShelf } from '@/hooks/use-shelf';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { limitsOf } from '@/i18n/dictionary-text';
 import type { Dictionary } from '@/models/dictionary';
 import type { ImportFormat } from '@/models/import';
@@ -23,33 +23,33 @@ import type { ScreenProps } from '@/screens/routes';
 
 /** Apart from the screen, so that progress redraws only this card. */
 function RunningImport({ onPress }: { onPress(): void }): ReactNode {
-    const job = useShelf((state) => state.job);
+    const job = useDictionaries((state) => state.job);
     return job?.state === 'running' ? <RunningImportCard job={job} onPress={onPress} /> : null;
 }
 
 /** The Dictionaries screen. */
 export default function DictionariesScreen({ navigation }: ScreenProps<'Dictionaries'>): ReactNode {
     const { t } = useTranslation();
-    const { shelf, pickFile, limits } = useServices();
+    const { dictionaryStore, pickFile, limits } = useServices();
     const notify = useNotify();
     const confirm = useConfirmation();
-    const dictionaries = useShelf((state) => state.dictionaries);
-    const activeId = useShelf((state) => state.active.id);
-    const jobState = useShelf((state) => state.job?.state);
+    const dictionaries = useDictionaries((state) => state.dictionaries);
+    const activeId = useDictionaries((state) => state.active.id);
+    const jobState = useDictionaries((state) => state.job?.state);
     const isRunning = jobState === 'running';
     const hasImport = dictionaries.some(({ sourceType, status }) => sourceType !== 'sample' && status !== 'failed');
     const openImport = (): void => navigation.navigate('Import');
 
-    async function startImport(button: ImportFormat): Promise<void> {
+    async function startImport(expectedFormat: ImportFormat): Promise<void> {
         const file = await pickFile();
         if (!file) {
             return;
         }
-        const ended = shelf.importFile(file, button);
+        const ended = dictionaryStore.importFile(file, expectedFormat);
         openImport();
         await ended;
         if (navigation.getState().routes.at(-1)?.name !== 'Import') {
-            notify(shelf.getState().job?.state === 'imported' ? 'importReady' : 'importFailed');
+            notify(dictionaryStore.getState().job?.state === 'imported' ? 'importReady' : 'importFailed');
         }
     }
 
@@ -60,13 +60,13 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
             verb: t('dictionaries.delete'),
         });
         if (isConfirmed) {
-            await shelf.remove(id).catch(() => notify('notDeleted'));
+            await dictionaryStore.remove(id).catch(() => notify('notDeleted'));
         }
     }
 
     return (
         <Page>
-            <Section title={t('dictionaries.installed')}>
+            <TitledBlock title={t('dictionaries.installed')}>
                 <View className="gap-2.5">
                     <View role="radiogroup" aria-label={t('dictionaries.installed')} className="gap-2.5">
                         {dictionaries.map((dictionary) => (
@@ -74,15 +74,17 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                                 key={dictionary.id}
                                 dictionary={dictionary}
                                 isActive={dictionary.id === activeId}
-                                onActivate={() => shelf.activate(dictionary.id).catch(() => notify('notActivated'))}
+                                onActivate={() =>
+                                    dictionaryStore.activate(dictionary.id).catch(() => notify('notActivated'))
+                                }
                                 onDelete={() => askToDelete(dictionary)}
                             />
                         ))}
                     </View>
                     <RunningImport onPress={openImport} />
                 </View>
-            </Section>
-            <Section title={t('dictionaries.add')} footnote={limits && limitsOf(limits, t)}>
+            </TitledBlock>
+            <TitledBlock title={t('dictionaries.add')} footnote={limits && limitsOf(limits, t)}>
                 <View className="gap-2.5">
                     {(['csv', 'sqlite'] as const).map((format) => (
                         <Button
@@ -96,11 +98,11 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                     ))}
                     {jobState && !isRunning ? (
                         <RowGroup>
-                            <Row icon="history" label={t('dictionaries.lastImport')} onPress={openImport} />
+                            <ActionRow icon="history" label={t('dictionaries.lastImport')} onPress={openImport} />
                         </RowGroup>
                     ) : null}
                 </View>
-            </Section>
+            </TitledBlock>
             {hasImport || isRunning ? null : <DownloadGuide />}
         </Page>
     );

@@ -7,12 +7,12 @@ import Definitions from '@/components/entry/Definitions';
 import EntryHead from '@/components/entry/EntryHead';
 import FormsTable from '@/components/entry/FormsTable';
 import RelatedWords from '@/components/entry/RelatedWords';
-import GuessChips from '@/components/GuessChips';
+import GuessChips from '@/components/search/GuessChips';
 import Page from '@/components/ui/Page';
 import { usePreferences } from '@/context/preferences-context';
 import { useAiNote } from '@/hooks/use-ai-note';
 import { useLookup } from '@/hooks/use-lookup';
-import type { EntryDetail } from '@/models/lookup';
+import type { EntryDetail } from '@/models/entry-detail';
 import type { ScreenProps } from '@/screens/routes';
 import { useShowAnswer } from '@/screens/use-show-answer';
 
@@ -34,7 +34,7 @@ export default function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode 
 
     return (
         <Page>
-            <GuessChips words={guesses} onPick={(word) => accept(word).then(show)} />
+            <GuessChips words={guesses.map(({ word }) => word)} onPick={(word) => accept(word).then(show)} />
             <EntryHead entry={entry} />
             <Definitions language="chinese" senses={entry.chinese} />
             <RelatedWords title={t('entry.bases')} rows={entry.bases} onOpen={open} />

@@ -11,12 +11,12 @@ import Page from '@/components/ui/Page';
 import { useNotify } from '@/context/notice-context';
 import { useServices } from '@/context/services-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useShelf } from '@/hooks/use-shelf';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { reasonOf } from '@/i18n/dictionary-text';
 import type { ImportFailure } from '@/models/import';
 import type { ScreenProps } from '@/screens/routes';
 
-// The import's progress, then its end. The job lives in the shelf, so it goes on when this screen is left.
+// The import's progress, then its end. The job lives in the dictionary store, so it goes on when this screen is left.
 
 function ImportFailed({ name, failure }: { name: string; failure: ImportFailure }): ReactNode {
     const { t } = useTranslation();
@@ -41,10 +41,10 @@ function ImportFailed({ name, failure }: { name: string; failure: ImportFailure 
 /** The import screen. */
 export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
     const { t } = useTranslation();
-    const { shelf } = useServices();
+    const { dictionaryStore } = useServices();
     const notify = useNotify();
-    const job = useShelf((state) => state.job);
-    const dictionaries = useShelf((state) => state.dictionaries);
+    const job = useDictionaries((state) => state.job);
+    const dictionaries = useDictionaries((state) => state.dictionaries);
 
     if (!job) {
         return null;
@@ -52,7 +52,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
     if (job.state === 'running') {
         return (
             <Page key="running">
-                <ImportProgressPanel job={job} onCancel={() => shelf.cancelImport()} />
+                <ImportProgressPanel job={job} onCancel={() => dictionaryStore.cancelImport()} />
             </Page>
         );
     }
@@ -60,7 +60,7 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
     // The imported dictionary may have been deleted since.
     const imported = job.state === 'imported' ? dictionaries.find(({ id }) => id === job.dictionaryId) : undefined;
     const activate = (id: string): Promise<void> =>
-        shelf.activate(id).then(
+        dictionaryStore.activate(id).then(
             () => navigation.popTo('Search', { startedAt: Date.now() }),
             () => notify('notActivated'),
         );

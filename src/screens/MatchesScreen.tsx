@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import Matches from '@/components/Matches';
+import Matches from '@/components/search/Matches';
 import Page from '@/components/ui/Page';
 import { useLookup } from '@/hooks/use-lookup';
 import type { ScreenProps } from '@/screens/routes';

@@ -2,19 +2,19 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, type ScrollView } from 'react-native';
 
-import DictionaryLabel from '@/components/DictionaryLabel';
-import Matches from '@/components/Matches';
-import QueryBox from '@/components/QueryBox';
-import RecentChips from '@/components/RecentChips';
-import Suggestions from '@/components/Suggestions';
+import DictionaryLabel from '@/components/search/DictionaryLabel';
+import Matches from '@/components/search/Matches';
+import QueryBox from '@/components/search/QueryBox';
+import RecentChips from '@/components/search/RecentChips';
+import Suggestions from '@/components/search/Suggestions';
+import ActionRow from '@/components/ui/ActionRow';
 import KeyboardSpacer from '@/components/ui/KeyboardSpacer';
 import Message from '@/components/ui/Message';
 import Page from '@/components/ui/Page';
-import Row from '@/components/ui/Row';
 import RowGroup from '@/components/ui/RowGroup';
 import { useHistory } from '@/context/history-context';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { useSearch } from '@/hooks/use-search';
-import { useShelf } from '@/hooks/use-shelf';
 import type { ScreenProps } from '@/screens/routes';
 import { useShowAnswer } from '@/screens/use-show-answer';
 
@@ -25,8 +25,8 @@ const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): ReactNode {
     const { t } = useTranslation();
-    const active = useShelf((state) => state.active);
-    const hasOnlySample = useShelf((state) => state.dictionaries.length === 1);
+    const active = useDictionaries((state) => state.active);
+    const hasOnlySample = useDictionaries((state) => state.dictionaries.length === 1);
     const { queries, forget } = useHistory();
     const { preset, text, shown, type, submit, repeat, accept, follow } = useSearch(useShowAnswer());
 
@@ -76,7 +76,7 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
                 ) : null}
                 {!shown && hasOnlySample ? (
                     <RowGroup>
-                        <Row
+                        <ActionRow
                             icon="library-add"
                             label={t('search.getFull')}
                             detail={t('search.getFullHelp')}

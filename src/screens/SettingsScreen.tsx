@@ -2,19 +2,19 @@ import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ActionRow from '@/components/ui/ActionRow';
 import Page from '@/components/ui/Page';
 import Radio from '@/components/ui/Radio';
-import Row from '@/components/ui/Row';
 import RowGroup from '@/components/ui/RowGroup';
-import Section from '@/components/ui/Section';
 import SwitchRow from '@/components/ui/SwitchRow';
+import TitledBlock from '@/components/ui/TitledBlock';
 import { useHistory } from '@/context/history-context';
 import { useNotify } from '@/context/notice-context';
 import { usePreferences } from '@/context/preferences-context';
 import { useServices } from '@/context/services-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useConfirmation } from '@/hooks/use-confirmation';
-import { useShelf } from '@/hooks/use-shelf';
+import { useDictionaries } from '@/hooks/use-dictionaries';
 import { summaryOf } from '@/i18n/dictionary-text';
 import { LANGUAGES } from '@/i18n/i18n';
 import type { ScreenProps } from '@/screens/routes';
@@ -35,9 +35,9 @@ function SupportSection({ onOpenAbout }: { onOpenAbout(): void }): ReactNode {
     }
 
     return (
-        <Section title={t('settings.support')} footnote={footnote}>
+        <TitledBlock title={t('settings.support')} footnote={footnote}>
             <RowGroup>
-                <Row
+                <ActionRow
                     icon="mail-outline"
                     label={t('settings.feedback')}
                     detail={address ?? t('settings.noAddress')}
@@ -45,9 +45,9 @@ function SupportSection({ onOpenAbout }: { onOpenAbout(): void }): ReactNode {
                     end={address ? undefined : null}
                     onPress={writeFeedback}
                 />
-                <Row icon="info-outline" label={t('about.title')} onPress={onOpenAbout} />
+                <ActionRow icon="info-outline" label={t('about.title')} onPress={onOpenAbout} />
             </RowGroup>
-        </Section>
+        </TitledBlock>
     );
 }
 
@@ -72,16 +72,16 @@ function DataSection(): ReactNode {
     }
 
     return (
-        <Section title={t('settings.data')}>
+        <TitledBlock title={t('settings.data')}>
             <RowGroup>
-                <Row
+                <ActionRow
                     isDestructive
                     icon="history"
                     label={t('settings.clearHistory')}
                     end={null}
                     onPress={askToClearHistory}
                 />
-                <Row
+                <ActionRow
                     isDestructive
                     icon="delete-outline"
                     label={t('settings.clearNotes')}
@@ -89,21 +89,21 @@ function DataSection(): ReactNode {
                     onPress={clearNoteCache}
                 />
             </RowGroup>
-        </Section>
+        </TitledBlock>
     );
 }
 
 /** The Settings screen. */
 export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
     const { t } = useTranslation();
-    const active = useShelf((state) => state.active);
+    const active = useDictionaries((state) => state.active);
     const { aiEnabled, language, chooseAi, chooseLanguage } = usePreferences();
 
     return (
         <Page>
-            <Section title={t('settings.lookup')} footnote={t('settings.aiHelp')}>
+            <TitledBlock title={t('settings.lookup')} footnote={t('settings.aiHelp')}>
                 <RowGroup>
-                    <Row
+                    <ActionRow
                         icon="menu-book"
                         label={t('dictionaries.title')}
                         detail={summaryOf(active, t)}
@@ -111,11 +111,11 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
                     />
                     <SwitchRow icon="auto-awesome" label={t('settings.ai')} value={aiEnabled} onChange={chooseAi} />
                 </RowGroup>
-            </Section>
-            <Section title={t('settings.language')}>
+            </TitledBlock>
+            <TitledBlock title={t('settings.language')}>
                 <RowGroup role="radiogroup" aria-label={t('settings.language')}>
                     {LANGUAGES.map(({ code, name }) => (
-                        <Row
+                        <ActionRow
                             key={code}
                             role="radio"
                             aria-checked={code === language}
@@ -125,7 +125,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>):
                         />
                     ))}
                 </RowGroup>
-            </Section>
+            </TitledBlock>
             <DataSection />
             <SupportSection onOpenAbout={() => navigation.navigate('About')} />
         </Page>

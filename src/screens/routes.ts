@@ -5,8 +5,8 @@ import type { ExactAnswer, InexactAnswer } from '@/hooks/use-lookup';
 // The screens of the stack. An answer travels with the navigation, so its screen is whole on its first frame.
 
 export type Routes = {
-    /** A new `startedAt` asks for an empty box with the keyboard up. */
-    Search: { startedAt: number } | undefined;
+    /** A new `startedAt` starts afresh: with a search for `query`, or else with an empty box and the keyboard up. */
+    Search: { startedAt: number; query?: string } | undefined;
     Entry: { answer: ExactAnswer };
     Matches: { answer: InexactAnswer };
     Dictionaries: undefined;

@@ -1,5 +1,5 @@
-import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { loadAsync } from 'expo-font';
 
 // The two bundled fonts. Each is imported by its path, so that its siblings stay out of the bundle.

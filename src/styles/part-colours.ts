@@ -1,4 +1,4 @@
-import type { PartOfSpeech } from '@/models/lookup';
+import type { PartOfSpeech } from '@/models/entry-detail';
 
 // The four main parts of speech have colours of their own.
 

@@ -20,8 +20,8 @@ import {
     wordsOf,
 } from '../support/app';
 import { databaseOf, numberedCsv } from '../support/fixtures';
-import { setOnline, surroundings } from '../support/surroundings';
 import { importedFiles, pickerCopies } from '../support/phone';
+import { setOnline, surroundings } from '../support/surroundings';
 
 // The specification's twelve acceptance checks.
 

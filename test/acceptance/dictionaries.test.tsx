@@ -19,8 +19,8 @@ import {
     wordsOf,
 } from '../support/app';
 import { databaseOf, numberedCsv } from '../support/fixtures';
-import { surroundings } from '../support/surroundings';
 import { importedFiles, phone } from '../support/phone';
+import { surroundings } from '../support/surroundings';
 
 // The Dictionaries screen and the import's progress screen.
 

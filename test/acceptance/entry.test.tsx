@@ -16,8 +16,8 @@ import {
     stack,
     wordsOf,
 } from '../support/app';
-import { setOnline, surroundings } from '../support/surroundings';
 import { phone } from '../support/phone';
+import { setOnline, surroundings } from '../support/surroundings';
 
 // Entry Detail and its AI note.
 

@@ -17,8 +17,8 @@ import {
     visit,
     wordsOf,
 } from '../support/app';
-import { surroundings } from '../support/surroundings';
 import { phone } from '../support/phone';
+import { surroundings } from '../support/surroundings';
 
 // Settings, About, the language and start-up.
 

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { source as axeSource } from 'axe-core';
 
+import { tour } from './tour';
 import { en } from '../../src/i18n/en/messages';
 import { zh } from '../../src/i18n/zh/messages';
-import { tour } from './tour';
 
 // Accessibility, on every screen.
 

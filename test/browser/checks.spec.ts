@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { databaseOf, numberedCsv } from '../support/fixtures';
 import {
     answerSheet,
     button,
@@ -17,6 +16,7 @@ import {
     visit,
 } from './app';
 import { NOTE, RATE_LIMITED_WORD } from './site';
+import { databaseOf, numberedCsv } from '../support/fixtures';
 
 // The specification's twelve acceptance checks.
 

@@ -1,6 +1,5 @@
 import { expect, test } from '@playwright/test';
 
-import { databaseOf, numberedCsv } from '../support/fixtures';
 import {
     answerSheet,
     button,
@@ -16,6 +15,7 @@ import {
     touch,
     visit,
 } from './app';
+import { databaseOf, numberedCsv } from '../support/fixtures';
 
 // What needs real fingers, keys and tabs.
 

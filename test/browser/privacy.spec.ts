@@ -2,10 +2,10 @@ import { expect, test } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { INSTRUCTION } from '../../src/ai/chat-completions';
-import { numberedCsv } from '../support/fixtures';
 import { answerSheet, button, goBack, installDictionary, launch, openEntry, search, shown, text } from './app';
 import { AI_ENDPOINT, NOTE, SITE_URL } from './site';
+import { INSTRUCTION } from '../../src/ai/chat-completions';
+import { numberedCsv } from '../support/fixtures';
 
 // What leaves the app.
 

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { numberedCsv } from '../support/fixtures';
 import {
     answerSheet,
     button,
@@ -15,6 +14,7 @@ import {
     text,
 } from './app';
 import { NOTE, RATE_LIMITED_WORD } from './site';
+import { numberedCsv } from '../support/fixtures';
 
 // A walk through every screen and state of the app.
 

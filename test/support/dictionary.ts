@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { runImport } from '@/importing/import-job';
 import { NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 
+import { scratchFolder } from './scratch';
+import { TEST_SAMPLE } from './test-sample';
 import { fileAt, folderAt } from '../../scripts/node/files';
 import { openSqlite } from '../../scripts/node/sqlite';
-import { scratchFolder } from './scratch';
 
 // Dictionaries for tests, made from real files by the real importer.
 
@@ -34,7 +35,7 @@ export async function importContent(content, change = (request) => ({})) {
     const path = scratchFolder();
     const request = {
         file: await fileOf(content),
-        button: 'csv',
+        expectedFormat: 'csv',
         folder: folderAt(path, openSqlite),
         fileName: 'out.db',
         onProgress() {},
@@ -52,6 +53,12 @@ export async function dictionaryOf(rows) {
     }
     return openSqlite(path, { readonly: true });
 }
+
+/** The database as lookups take it, with the tests' small sample as the bundled data. */
+export const withTestSample = (dictionary) => ({ dictionary, bundled: openSqlite(TEST_SAMPLE, { readonly: true }) });
+
+/** What lookups read, for a dictionary of these rows. */
+export const sourcesOf = async (rows) => withTestSample(await dictionaryOf(rows));
 
 /** What importing the content gives: its summary and rows, or its failure and the files left behind. */
 export async function importResult(content, change) {

@@ -24,7 +24,7 @@ jest.mock('../../node_modules/expo-document-picker/build/ExpoDocumentPicker', ()
 jest.mock('@/assets/sample.db', () => 'sample.db');
 jest.mock('expo-asset', () => {
     const actual = jest.requireActual('expo-asset');
-    const localUri = jest.requireActual('./native/file-system').uriOf(require.resolve('../../assets/sample.db'));
+    const localUri = jest.requireActual('./native/file-system').uriOf(jest.requireActual('./test-sample').TEST_SAMPLE);
     const fromModule = actual.Asset.fromModule;
     actual.Asset.fromModule = (id) =>
         id === 'sample.db' ? { downloadAsync: async () => ({ localUri }) } : fromModule(id);

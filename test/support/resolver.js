@@ -1,6 +1,6 @@
 const resolveForReactNative = require('@react-native/jest-preset/jest/resolver');
-const resolveForWorklets = require('react-native-worklets/jest/resolver');
 const path = require('node:path');
+const resolveForWorklets = require('react-native-worklets/jest/resolver');
 
 // Resolves as Metro does under NativeWind: the interface gets the components that understand `className`.
 

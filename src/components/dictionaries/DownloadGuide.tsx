@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 
 import EcdictLink from '@/components/dictionaries/EcdictLink';
 import RowGroup from '@/components/ui/RowGroup';
-import Section from '@/components/ui/Section';
+import TitledBlock from '@/components/ui/TitledBlock';
 
 // Tells a newcomer which ECDICT file to get, and where.
 
@@ -14,7 +14,7 @@ const STEPS = ['download', 'import'] as const;
 export default function DownloadGuide(): ReactNode {
     const { t } = useTranslation();
     return (
-        <Section title={t('dictionaries.guide')} footnote={t('dictionaries.guideMore')}>
+        <TitledBlock title={t('dictionaries.guide')} footnote={t('dictionaries.guideMore')}>
             <RowGroup>
                 <View className="gap-2 p-3.5">
                     {STEPS.map((step, index) => (
@@ -28,6 +28,6 @@ export default function DownloadGuide(): ReactNode {
                 </View>
                 <EcdictLink />
             </RowGroup>
-        </Section>
+        </TitledBlock>
     );
 }

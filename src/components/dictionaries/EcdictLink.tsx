@@ -2,9 +2,9 @@ import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import ActionRow from '@/components/ui/ActionRow';
 import Icon from '@/components/ui/Icon';
 import { linkProps } from '@/components/ui/link-props';
-import Row from '@/components/ui/Row';
 import { useNotify } from '@/context/notice-context';
 
 // The way to ECDICT's home, which opens in the user's browser.
@@ -16,7 +16,7 @@ export default function EcdictLink(): ReactNode {
     const { t } = useTranslation();
     const notify = useNotify();
     return (
-        <Row
+        <ActionRow
             label={t('about.website')}
             detail={ADDRESS}
             end={<Icon name="open-in-new" size={20} tone="brand" />}

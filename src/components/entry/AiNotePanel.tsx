@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 
 import Button from '@/components/ui/Button';
 import Card from '@/components/ui/Card';
-import Section from '@/components/ui/Section';
+import TitledBlock from '@/components/ui/TitledBlock';
 import type { AiNoteState } from '@/hooks/use-ai-note';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
@@ -42,13 +42,13 @@ export default function AiNotePanel({ note }: { note: AiNoteState }): ReactNode 
     return (
         <View className="gap-2.5">
             {text === null ? null : (
-                <Section title={t('note.heading')}>
+                <TitledBlock title={t('note.heading')}>
                     <Card>
                         <Text selectable lang="zh-Hans" accessibilityLanguage="zh-Hans" className="text-body text-ink">
                             {text}
                         </Text>
                     </Card>
-                </Section>
+                </TitledBlock>
             )}
             {controls}
         </View>

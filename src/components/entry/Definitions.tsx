@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import Card from '@/components/ui/Card';
-import Section from '@/components/ui/Section';
-import type { PartOfSpeech, Sense } from '@/models/lookup';
+import TitledBlock from '@/components/ui/TitledBlock';
+import type { PartOfSpeech, Sense } from '@/models/entry-detail';
 import { colourOfPart } from '@/styles/part-colours';
 
 // A block of definitions: one sense a line, under the name of its part of speech.
@@ -38,7 +38,7 @@ export default function Definitions({ language, senses }: Props): ReactNode {
     }
     const { tag, size, colour } = LANGUAGES[language];
     return (
-        <Section title={t(`entry.${language}`)}>
+        <TitledBlock title={t(`entry.${language}`)}>
             <Card>
                 {runsOf(senses).map(({ part, senses: run }, runIndex) => (
                     <View key={runIndex} className="gap-1">
@@ -70,6 +70,6 @@ export default function Definitions({ language, senses }: Props): ReactNode {
                     </View>
                 ))}
             </Card>
-        </Section>
+        </TitledBlock>
     );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import Icon from '@/components/ui/Icon';
-import { EXAM_TAGS, type EntryDetail, type ExamTag } from '@/models/lookup';
+import { EXAM_TAGS, type EntryDetail, type ExamTag } from '@/models/entry-detail';
 import { IPA_FONT } from '@/styles/fonts';
 import { colourOfPart } from '@/styles/part-colours';
 

@@ -4,8 +4,8 @@ import { Pressable, Text, View } from 'react-native';
 
 import Icon from '@/components/ui/Icon';
 import RowGroup from '@/components/ui/RowGroup';
-import Section from '@/components/ui/Section';
-import type { WordForm } from '@/models/lookup';
+import TitledBlock from '@/components/ui/TitledBlock';
+import type { WordForm } from '@/models/entry-detail';
 
 // A word's tenses, plural and degrees, each a way to its own entry.
 
@@ -16,7 +16,7 @@ export default function FormsTable({ forms, onOpen }: { forms: WordForm[]; onOpe
         return null;
     }
     return (
-        <Section title={t('entry.forms')}>
+        <TitledBlock title={t('entry.forms')}>
             <RowGroup>
                 {forms.map(({ kind, word }, index) => (
                     <Pressable
@@ -35,6 +35,6 @@ export default function FormsTable({ forms, onOpen }: { forms: WordForm[]; onOpe
                     </Pressable>
                 ))}
             </RowGroup>
-        </Section>
+        </TitledBlock>
     );
 }

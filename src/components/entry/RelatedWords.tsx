@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import GlossedRows from '@/components/GlossedRows';
-import Section from '@/components/ui/Section';
-import type { Glossed } from '@/models/lookup';
+import GlossedRows from '@/components/ui/GlossedRows';
+import TitledBlock from '@/components/ui/TitledBlock';
+import type { Glossed } from '@/models/glossed';
 
 // Other headwords that an entry points to: its base words, or its other spellings.
 
@@ -14,8 +14,8 @@ export default function RelatedWords({ title, rows, onOpen }: Props): ReactNode 
         return null;
     }
     return (
-        <Section title={title}>
+        <TitledBlock title={title}>
             <GlossedRows rows={rows} onOpen={onOpen} />
-        </Section>
+        </TitledBlock>
     );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Platform, Switch } from 'react-native';
 
+import ActionRow from '@/components/ui/ActionRow';
 import type { IconName } from '@/components/ui/Icon';
-import Row from '@/components/ui/Row';
 import { usePalette } from '@/styles/palette';
 
 // A row with the platform's switch. The whole row takes a tap; screen readers meet only the switch.
@@ -17,7 +17,7 @@ export default function SwitchRow({ label, icon, value, onChange }: Props): Reac
         default: { trackColor: { true: brandFill, false: fieldLine }, thumbColor: onFill, activeThumbColor: onFill },
     });
     return (
-        <Row
+        <ActionRow
             accessible={false}
             tabIndex={-1}
             role={undefined}

@@ -1,4 +1,4 @@
-import type { ExamTag, FormKind, PartOfSpeech } from '@/models/lookup';
+import type { ExamTag, FormKind, PartOfSpeech } from '@/models/entry-detail';
 
 // The English text of an entry.
 

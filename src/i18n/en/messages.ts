@@ -1,5 +1,8 @@
+import { about } from '@/i18n/en/about';
+import { dictionaries, job } from '@/i18n/en/dictionaries';
 import { entry } from '@/i18n/en/entry';
 import { importing } from '@/i18n/en/importing';
+import { result, search } from '@/i18n/en/search';
 
 // The English interface. Its shape is the type of every language.
 
@@ -28,38 +31,8 @@ export const en = {
         importFailed: 'The import has stopped. Dictionaries says why.',
         linkNotOpened: "Couldn't open the link",
     },
-    search: {
-        box: 'Word to look up',
-        placeholder: 'English or Chinese',
-        clear: 'Clear',
-        labelHint: 'Opens Dictionaries',
-        suggestions_one: '{{count}} suggestion',
-        suggestions_other: '{{count}} suggestions',
-        anyway: 'Look it up',
-        anywayHelp: 'Finds near spellings, and English words for Chinese.',
-        recent: 'Recent searches',
-        recentHint: 'Press and hold a search to remove it.',
-        remove: 'Remove from history',
-        welcome: 'Look up any word, offline',
-        welcomeHelp: 'Type or paste it as you found it. What you search stays on this device.',
-        getFull: 'Get the full dictionary',
-        getFullHelp: 'The sample is only a start. ECDICT is free and has over 770,000 entries.',
-    },
-    result: {
-        title: 'Results',
-        guesses: 'Did you mean',
-        similar: 'Similar words',
-        similarHelp: 'No exact match for “{{query}}”.',
-        chinese: 'English words',
-        chineseHelp: 'Words that can mean “{{query}}”.',
-        none: 'No matching word',
-        noneHelp: '“{{query}}” is not in this dictionary. Check the spelling, or use a fuller dictionary.',
-        invalid: 'Enter a word',
-        invalidHelp: 'A search needs at least one letter, digit or Chinese character.',
-        unreadable: "This dictionary can't be read",
-        unreadableHelp: 'Its file is missing or damaged. Choose another dictionary, or import it again.',
-        openDictionaries: 'Open Dictionaries',
-    },
+    search,
+    result,
     entry,
     note: {
         ask: 'More info (AI)',
@@ -75,49 +48,8 @@ export const en = {
             rateLimited: 'Too many requests, try later',
         },
     },
-    dictionaries: {
-        title: 'Dictionaries',
-        installed: 'Installed',
-        sample: 'Built-in sample',
-        source: { sample: 'Built in', csv: 'CSV', sqlite: 'SQLite' },
-        entries_one: '{{count, number}} entry',
-        entries_other: '{{count, number}} entries',
-        date: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
-        delete: 'Delete',
-        deleteNamed: 'Delete {{name}}',
-        deleteTitle: 'Delete “{{name}}”?',
-        deleteHelp: 'The file that you imported it from is not touched.',
-        deleteActiveHelp: 'The built-in sample takes its place. The file that you imported it from is not touched.',
-        add: 'Add a dictionary',
-        import: { csv: 'Import CSV', sqlite: 'Import SQLite' },
-        lastImport: 'Result of the last import',
-        limits: 'A browser holds up to {{importedDictionaries}} imported dictionaries, and takes SQLite files up to {{megabytes, number}} MB. The phone app has no such limits.',
-        guide: 'Get the full dictionary',
-        guideSteps: {
-            download: 'Download ecdict.csv (66\u00a0MB, 770,000 entries) from the ECDICT project. It is free.',
-            import: 'Choose Import CSV and pick the file.',
-        },
-        guideMore:
-            'For 3.4 million entries, import ecdict-sqlite-28.zip from its Releases page as it is. ecdict.mini.csv is only a preview of the format.',
-    },
-    job: {
-        title: 'Import',
-        rows: 'Rows processed',
-        bytes: 'File read',
-        kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
-        megabytes: '{{size, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} MB',
-        share: '{{done}} of {{total}}',
-        cancelling: 'Cancelling…',
-        stay: 'Keep the app open. You can still look words up.',
-        imported: 'Dictionary ready',
-        entries: 'Entries imported',
-        skipped: 'Rows skipped',
-        number: '{{value, number}}',
-        use: 'Use this dictionary',
-        failed: "Couldn't import this file",
-        untouched: 'Your other dictionaries are unchanged.',
-        leave: 'Back to Dictionaries',
-    },
+    dictionaries,
+    job,
     importing,
     settings: {
         title: 'Settings',
@@ -135,19 +67,5 @@ export const en = {
         noAddress: 'This build has no support address.',
         noMailApp: 'No mail app opened. You can write to {{address}}',
     },
-    about: {
-        title: 'About',
-        version: 'Version {{version}}',
-        promise: 'No account, no ads and no tracking. Words are looked up on this device.',
-        data: 'Dictionary data',
-        ecdict: 'Made for ECDICT, the open English–Chinese dictionary by Linwei (skywind3000) and its contributors.',
-        ecdictSample: "The built-in sample is ECDICT's own exam and everyday vocabulary.",
-        writtenSample:
-            "The built-in sample was written for this app by a language model. Its tags, stars and word forms follow ECDICT's.",
-        website: 'ECDICT on GitHub',
-        licence: "ECDICT's licence",
-        credits: 'This app',
-        creditsText:
-            'Open source under the MIT licence. It includes Noto Sans (SIL Open Font License 1.1) and Material Icons (Apache License 2.0).',
-    },
+    about,
 };

@@ -1,7 +1,6 @@
 import { copyFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-
 import { Platform } from 'react-native';
 
 import { device, IOS_INBOX } from './device';

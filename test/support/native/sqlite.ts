@@ -1,8 +1,7 @@
+import Database from 'better-sqlite3';
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-
-import Database from 'better-sqlite3';
 
 import { device } from './device';
 import { pathOf } from './file-system';

@@ -1,0 +1,39 @@
+import type { Dictionary } from '@/models/dictionary';
+import type { PickedFile } from '@/models/files';
+import type { ImportFailure, ImportFormat, ImportProgress, ImportSummary } from '@/models/import';
+import type { LookupSources } from '@/models/lookup';
+
+// The dictionary store: the installed dictionaries, the active one and the one import job, as the screens see them.
+
+export type ImportJob = { name: string } & (
+    | { state: 'running'; progress: ImportProgress; cancelling: boolean }
+    | { state: 'imported'; dictionaryId: string; summary: ImportSummary }
+    | { state: 'failed'; failure: ImportFailure }
+);
+
+/** Replaced whole on each change; the parts that did not change keep their identity. */
+export type StoreState = {
+    /** The sample, then the ready and failed imports from oldest to newest. A running one is only in `job`. */
+    dictionaries: Dictionary[];
+    active: Dictionary;
+    /** The dictionary that searches use: the active one or, until that is upgraded, the sample. */
+    answering: Dictionary;
+    /** The running import, or the last one's end until the next starts. */
+    job: ImportJob | null;
+};
+
+export type DictionaryRead<Value> = { kind: 'read'; value: Value } | { kind: 'unreadable' };
+
+export type DictionaryStore = {
+    getState(): StoreState;
+    subscribe(listener: () => void): () => void;
+    /** Runs `work` on a ready dictionary. A missing or damaged file gives `unreadable`. */
+    read<Value>(id: string, work: (sources: LookupSources) => Promise<Value>): Promise<DictionaryRead<Value>>;
+    /** Makes a ready dictionary the active one. Rejects if the choice can't be saved. */
+    activate(id: string): Promise<void>;
+    /** Deletes a ready or failed import. Rejects if that can't be saved. */
+    remove(id: string): Promise<void>;
+    /** Sets `job` at once and resolves when it has ended; never rejects. Ignored while a job runs. */
+    importFile(file: PickedFile, expectedFormat: ImportFormat): Promise<void>;
+    cancelImport(): void;
+};
