@@ -104,7 +104,7 @@ test('Feedback says so when the build has no address', async () => {
 test("About gives the version, ECDICT's credit and licence, and the sample's source", async () => {
     await launchToSettings();
     await press('About');
-    for (const text of ['Version 1.2.3', /skywind3000\) and its contributors/, /hereby granted/, /language model/]) {
+    for (const text of ['Version 1.2.3', /skywind3000\) and its contributors/, /hereby granted/, /ECDICT's own exam/]) {
         expect(screen.getByText(text)).toBeOnTheScreen();
     }
 });
