@@ -67,6 +67,8 @@ test('lookup prints a line for each query', () => {
         words,
         guesses: expect.any(Array),
         bases,
+        phrases: [],
+        meanings: expect.any(Array),
         ms: expect.any(Number),
     });
     expect(

@@ -4,7 +4,8 @@ import type { LookupResult } from '@/models/lookup';
 
 // How the dict command prints a lookup: as fields for a program, or as text for a person.
 
-export type LookupFields = { kind: LookupResult['kind']; words: string[]; guesses: string[]; bases: string[] };
+export type LookupFields = Pick<LookupResult, 'kind'> &
+    Record<'words' | 'guesses' | 'bases' | 'phrases' | 'meanings', string[]>;
 
 const HEADINGS: Record<Exclude<LookupResult['kind'], 'exact'>, string> = {
     similar: 'Similar words',
@@ -18,15 +19,21 @@ const spaced = (name: string): string => name.replace(/[A-Z]/g, (capital) => ` $
 const labelled = (label: string, items: string[]): string[] =>
     items.length > 0 ? [`${label}: ${items.join(', ')}`] : [];
 
-/** The result as the fields of a JSON line. */
-export function lookupFields(result: LookupResult): LookupFields {
-    const { kind } = result;
-    const guesses = wordsOf(result.guesses);
+/** The result as the fields of a JSON line. `phrases` are those of an exact hit's entry. */
+export function lookupFields(result: LookupResult, phrases: Glossed[] = []): LookupFields {
+    const fields = {
+        kind: result.kind,
+        words: [],
+        guesses: wordsOf(result.guesses),
+        bases: [],
+        phrases: wordsOf(phrases),
+        meanings: [],
+    };
     if (result.kind === 'exact') {
         const { word, spellings, bases } = result.entry;
-        return { kind, words: [word, ...wordsOf(spellings)], guesses, bases: wordsOf(bases) };
+        return { ...fields, words: [word, ...wordsOf(spellings)], bases: wordsOf(bases) };
     }
-    return { kind, words: 'rows' in result ? wordsOf(result.rows) : [], guesses, bases: [] };
+    return { ...fields, words: 'rows' in result ? wordsOf(result.rows) : [] };
 }
 
 /** One line a word, with the glosses lined up. */
@@ -53,15 +60,19 @@ function entryText(entry: EntryDetail): string[] {
             'Forms',
             entry.forms.map(({ kind, word }) => `${word} (${spaced(kind)})`),
         ),
-        ...labelled('Other spellings', wordsOf(entry.spellings)),
+        ...labelled('Similar spellings', wordsOf(entry.spellings)),
     ];
 }
 
 /** The result as a person reads it. */
-export function lookupText(result: LookupResult): string {
+export function lookupText(result: LookupResult, phrases: Glossed[] = []): string {
     const body =
         result.kind === 'exact'
             ? entryText(result.entry)
             : [HEADINGS[result.kind], ...rowsText('rows' in result ? result.rows : [])];
-    return [...labelled('Did you mean', wordsOf(result.guesses)), ...body].join('\n');
+    return [
+        ...labelled('Did you mean', wordsOf(result.guesses)),
+        ...body,
+        ...labelled('Phrases', wordsOf(phrases)),
+    ].join('\n');
 }

@@ -6,6 +6,7 @@ import { readInput } from '@/lookup/input';
 import { findMatches, type Match } from '@/lookup/matches';
 import { findByKeyPrefix } from '@/lookup/prefixes';
 import { toList } from '@/lookup/rows';
+import type { Glossed } from '@/models/glossed';
 import type { LookupResult, LookupSources } from '@/models/lookup';
 
 // The lookup order: an exact match, then an equal strip key, then a strip key that starts with the query's.
@@ -51,4 +52,10 @@ export async function lookUp(sources: LookupSources, input: string): Promise<Loo
 /** Opens that very headword, however long and even with no letter in it. Without one, it takes the usual steps. */
 export function openHeadword(sources: LookupSources, word: string): Promise<LookupResult> {
     return resolve(sources, word);
+}
+
+/** The headwords that step 1 alone finds, for listing what another dictionary has. */
+export async function findExact({ dictionary }: LookupSources, input: string): Promise<Glossed[]> {
+    const query = normalise(readInput(input));
+    return LETTER_OR_DIGIT.test(query) ? toList((await findMatches(dictionary, query, '')).exact) : [];
 }

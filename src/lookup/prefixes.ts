@@ -10,7 +10,11 @@ const LAST_CHARACTER = '\u{10ffff}';
 /** Twice a list, since its frequent words may come again and its untranslated ones move to the end. */
 const WINDOW_ROWS = MAX_ROWS * 2;
 
-const COLUMNS = `entry.word, ${MEANING} AS meaning, iif(${TRANSLATED}, 0, 1) AS untranslated`;
+const COLUMNS = `entry.word, ${MEANING} AS meaning, iif(${TRANSLATED}, 0, 1) AS untranslated,
+    EXISTS (SELECT 1 FROM dict_words core WHERE core.sw = +entry.sw COLLATE BINARY AND core.word = +entry.word COLLATE BINARY) AS isCore`;
+
+/** `key` is the headword's normalised form. `isCore` is 1 for a common word or a form of one. */
+export type PrefixRow = MeaningRow & { key: string; isCore: number };
 
 function frequent(column: 'key' | 'sw', order: string): string {
     return `SELECT ${COLUMNS}, 0 AS tier, hit.place, hit.key
@@ -38,14 +42,14 @@ const BY_STRIP_KEY = `
         WHERE entry.sw COLLATE NOCASE BETWEEN ? AND ? ORDER BY entry.sw COLLATE NOCASE LIMIT ${WINDOW_ROWS})
     ORDER BY untranslated, tier, place, key`;
 
-/** Headwords whose normalised form starts with the prefix, in order, with repeats. `key` is that form. */
-export function findByPrefix(db: SqlDatabase, prefix: string): Promise<(MeaningRow & { key: string })[]> {
+/** Headwords whose normalised form starts with the prefix, in order, with repeats. */
+export function findByPrefix(db: SqlDatabase, prefix: string): Promise<PrefixRow[]> {
     const range = [prefix, prefix + LAST_CHARACTER];
     return db.all(BY_WORD, [...range, ...range, ...range]);
 }
 
 /** Headwords whose strip key starts with this one, in order, with repeats. */
-export function findByKeyPrefix(db: SqlDatabase, key: string): Promise<MeaningRow[]> {
+export function findByKeyPrefix(db: SqlDatabase, key: string): Promise<PrefixRow[]> {
     const range = [key, key + LAST_CHARACTER];
     return db.all(BY_STRIP_KEY, [key, ...range, ...range]);
 }

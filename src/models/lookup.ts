@@ -20,3 +20,7 @@ export type LookupResult = { query: string; guesses: Glossed[] } & (
     | { kind: 'none' }
     | { kind: 'invalid' }
 );
+
+/** What shows while the user types. A guess may also be among the `rows`. */
+export type TypingAnswer =
+    { kind: 'suggestions'; rows: Glossed[]; guesses: Glossed[] } | Extract<LookupResult, { kind: 'chinese' }>;
