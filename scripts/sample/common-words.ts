@@ -1,0 +1,40 @@
+import { parseForms } from '@/dictionary-file/exchange';
+import { CORPUS_RANK, MARKED, TRANSLATED } from '@/dictionary-file/ranks';
+import type { Entry } from '@/models/entry';
+import type { SqlDatabase } from '@/models/sql';
+
+// The rules that choose the sample's words. Each is a condition on a `stardict` row named `entry`.
+
+/** Words up to this rank in either corpus count as frequent. */
+const FREQUENT_RANK = 23_000;
+
+/** An irregular form is wanted when its base form is ranked this high. */
+const IRREGULAR_BASE_RANK = 5000;
+
+const IS_SPOKEN_WORD = `entry.phonetic <> '' AND instr(entry.word, ' ') = 0`;
+
+/** The condition that some headword meets `condition`, which names that row `entry` in its turn. */
+const exists = (word: string, condition: string): string =>
+    `lower(${word}) IN (SELECT lower(word) FROM stardict entry WHERE ${condition})`;
+
+const RULES = {
+    examOrStarred: MARKED,
+    frequent: `${CORPUS_RANK} <= ${FREQUENT_RANK}`,
+    /** "mournfully": a ranked adverb of a frequent word. */
+    adverb: `entry.word GLOB '*ly' AND ${CORPUS_RANK} NOTNULL
+        AND ${exists('substr(entry.word, 1, length(entry.word) - 2)', `${CORPUS_RANK} <= ${FREQUENT_RANK}`)}`,
+    /** "you'll": the corpora split these, so most have no rank. */
+    contraction: `${IS_SPOKEN_WORD} AND entry.word GLOB '[a-z]*''[stlrvdm]*'`,
+    /** "were", "gotten": forms that only their own row links to a base form. */
+    irregularForm: `${IS_SPOKEN_WORD} AND (entry.translation GLOB '[a-z]*的过去*' OR entry.word COLLATE NOCASE IN (
+        SELECT link.form FROM dict_forms link WHERE ${exists('link.base', `${CORPUS_RANK} <= ${IRREGULAR_BASE_RANK}`)}))`,
+};
+
+/** The words that a rule chooses, with the forms and base forms that they list. Some may be no headword. */
+export async function commonWords(full: SqlDatabase): Promise<string[]> {
+    const anyRule = Object.values(RULES).map((rule) => `(${rule})`);
+    const chosen = await full.all<Pick<Entry, 'word' | 'exchange'>>(
+        `SELECT word, exchange FROM stardict entry WHERE ${TRANSLATED} AND (${anyRule.join(' OR ')})`,
+    );
+    return chosen.flatMap(({ word, exchange }) => [word, ...parseForms(word, exchange).map((form) => form.word)]);
+}
