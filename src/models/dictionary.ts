@@ -21,3 +21,11 @@ export type Dictionary = {
     /** Why the import failed, kept as data so that it reads in the current language. */
     failure: ImportFailure | null;
 };
+
+/** ECDICT's CSV has about 770,000 entries; its sample, exam lists and people's own lists have far fewer. */
+const FULL_DICTIONARY_ENTRIES = 500_000;
+
+/** Whether the dictionary is so large that fetching ECDICT would add little. */
+export function isFullDictionary({ entryCount }: Pick<Dictionary, 'entryCount'>): boolean {
+    return entryCount >= FULL_DICTIONARY_ENTRIES;
+}
