@@ -1,5 +1,6 @@
 import { buildChineseSenses } from '@/dictionary-file/derived/chinese-senses';
 import { addCoreForms, buildCoreWords } from '@/dictionary-file/derived/core-words';
+import { buildCrowdedKeys } from '@/dictionary-file/derived/crowded-keys';
 import { buildNormalisedWords } from '@/dictionary-file/derived/normalised-words';
 import { buildPhoneticKeys } from '@/dictionary-file/derived/phonetic-keys';
 import { buildWordForms } from '@/dictionary-file/derived/word-forms';
@@ -12,6 +13,7 @@ type Step = (db: SqlDatabase, onPage: () => void) => Promise<void>;
 
 /** A step may read the tables of those before it. */
 const STEPS: Step[] = [
+    buildCrowdedKeys,
     buildNormalisedWords,
     buildWordForms,
     buildCoreWords,
