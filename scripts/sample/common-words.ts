@@ -11,10 +11,11 @@ const FREQUENT_RANK = 23_000;
 /** An irregular form is wanted when its base form is ranked this high. */
 const IRREGULAR_BASE_RANK = 5000;
 
-const IS_SPOKEN_WORD = `entry.phonetic <> '' AND instr(entry.word, ' ') = 0`;
+/** One word, with a phonetic: misspellings and rarities in the data have none. */
+const IS_SPOKEN_WORD = `entry.phonetic <> '' AND entry.word NOT GLOB '*[ -]*'`;
 
-/** The condition that some headword meets `condition`, which names that row `entry` in its turn. */
-const exists = (word: string, condition: string): string =>
+/** SQL for whether `word` is a headword whose row, named `entry` in its turn, meets the condition. */
+const isHeadwordWhere = (word: string, condition: string): string =>
     `lower(${word}) IN (SELECT lower(word) FROM stardict entry WHERE ${condition})`;
 
 const RULES = {
@@ -22,12 +23,13 @@ const RULES = {
     frequent: `${CORPUS_RANK} <= ${FREQUENT_RANK}`,
     /** "mournfully": a ranked adverb of a frequent word. */
     adverb: `entry.word GLOB '*ly' AND ${CORPUS_RANK} NOTNULL
-        AND ${exists('substr(entry.word, 1, length(entry.word) - 2)', `${CORPUS_RANK} <= ${FREQUENT_RANK}`)}`,
+        AND ${isHeadwordWhere('substr(entry.word, 1, length(entry.word) - 2)', `${CORPUS_RANK} <= ${FREQUENT_RANK}`)}`,
     /** "you'll": the corpora split these, so most have no rank. */
     contraction: `${IS_SPOKEN_WORD} AND entry.word GLOB '[a-z]*''[stlrvdm]*'`,
     /** "were", "gotten": forms that only their own row links to a base form. */
-    irregularForm: `${IS_SPOKEN_WORD} AND (entry.translation GLOB '[a-z]*的过去*' OR entry.word COLLATE NOCASE IN (
-        SELECT link.form FROM dict_forms link WHERE ${exists('link.base', `${CORPUS_RANK} <= ${IRREGULAR_BASE_RANK}`)}))`,
+    irregularForm: `${IS_SPOKEN_WORD} AND (entry.translation GLOB '[a-z]*的过去*' AND entry.word NOT GLOB '*ed'
+        OR entry.word COLLATE NOCASE IN (
+        SELECT link.form FROM dict_forms link WHERE ${isHeadwordWhere('link.base', `${CORPUS_RANK} <= ${IRREGULAR_BASE_RANK}`)}))`,
 };
 
 /** The words that a rule chooses, with the forms and base forms that they list. Some may be no headword. */
