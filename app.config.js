@@ -7,6 +7,8 @@ const VARIANTS = {
     production: { idSuffix: '', en: 'Handy Dictionary', zh: '手边词典' },
 };
 
+const ECDICT_CSV = 'https://raw.githubusercontent.com/skywind3000/ECDICT/master/ecdict.csv';
+
 const BRAND_BLUE = '#208aef';
 const MARK = './assets/icons/mark.png';
 
@@ -21,25 +23,36 @@ const BLOCKED_PERMISSIONS = [
 
 const permission = (name) => `android.permission.${name}`;
 
+/** An address from the environment, or '' if it is not set. */
+function addressIn(name, variantName) {
+    const address = process.env[name] ?? '';
+    if (!address) {
+        return '';
+    }
+    const schemes = variantName === 'development' ? ['https:', 'http:'] : ['https:'];
+    const url = URL.canParse(address) ? new URL(address) : null;
+    if (!schemes.includes(url?.protocol)) {
+        throw new Error(`${name} must be an HTTPS URL. Only BUILD_VARIANT=development takes HTTP.`);
+    }
+    if (url.username || url.password) {
+        throw new Error(`${name} must hold no password: anyone can read it out of the app.`);
+    }
+    return address;
+}
+
 /** The build-time settings, which the app reads through expo-constants. */
 function buildSettings(variantName) {
-    const aiEndpoint = process.env.AI_ENDPOINT ?? '';
+    const aiEndpoint = addressIn('AI_ENDPOINT', variantName);
     const aiModel = process.env.AI_MODEL ?? '';
-    const supportEmail = process.env.SUPPORT_EMAIL ?? '';
-    if (aiEndpoint) {
-        const schemes = variantName === 'development' ? ['https:', 'http:'] : ['https:'];
-        const url = URL.canParse(aiEndpoint) ? new URL(aiEndpoint) : null;
-        if (!schemes.includes(url?.protocol)) {
-            throw new Error('AI_ENDPOINT must be an HTTPS URL. Only BUILD_VARIANT=development takes HTTP.');
-        }
-        if (url.username || url.password) {
-            throw new Error('AI_ENDPOINT must hold no password: anyone can read it out of the app.');
-        }
-        if (!aiModel) {
-            throw new Error('AI_ENDPOINT is set, so AI_MODEL must name the model too.');
-        }
+    if (aiEndpoint && !aiModel) {
+        throw new Error('AI_ENDPOINT is set, so AI_MODEL must name the model too.');
     }
-    return { aiEndpoint, aiModel, supportEmail };
+    return {
+        aiEndpoint,
+        aiModel,
+        dictionaryUrl: addressIn('DICTIONARY_URL', variantName) || ECDICT_CSV,
+        supportEmail: process.env.SUPPORT_EMAIL ?? '',
+    };
 }
 
 module.exports = () => {

@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { i18n } from 'i18next';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -12,7 +13,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createHttpNoteService } from '@/ai/http-note-service';
-import ErrorBoundary from '@/components/ErrorBoundary';
 import ErrorPage from '@/components/ErrorPage';
 import { HistoryProvider } from '@/context/history-context';
 import { NoticeProvider } from '@/context/notice-context';
@@ -50,7 +50,7 @@ async function openSession(translator: i18n): Promise<Session> {
     ]);
     await translator.changeLanguage(settings.uiLanguage ?? deviceLanguage());
 
-    const { aiEndpoint: endpoint, aiModel: model, supportEmail, version } = buildSettings;
+    const { aiEndpoint: endpoint, aiModel: model, dictionaryUrl, supportEmail, version } = buildSettings;
     const noteService = endpoint ? createHttpNoteService({ endpoint, model }) : null;
     return {
         services: {
@@ -59,6 +59,7 @@ async function openSession(translator: i18n): Promise<Session> {
             store,
             limits: folder.limits,
             noteService,
+            dictionaryUrl,
             supportEmail,
             version,
             pickFile,
@@ -68,6 +69,14 @@ async function openSession(translator: i18n): Promise<Session> {
         history,
         aiEnabled: settings.aiEnabled,
     };
+}
+
+/** Stands in for a screen that failed to draw. Its retry starts again from Search, and nothing is reported anywhere. */
+function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ErrorPage title={t('app.crashed')} help={t('app.crashedHelp')} error={error} onRetry={resetErrorBoundary} />
+    );
 }
 
 function Launch({ translator }: { translator: i18n }): ReactNode {
@@ -101,7 +110,7 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
                 <NoticeProvider>
                     <PreferencesProvider storedAi={aiEnabled}>
                         <HistoryProvider stored={history}>
-                            <ErrorBoundary>
+                            <ErrorBoundary FallbackComponent={Crashed}>
                                 <AppStack />
                             </ErrorBoundary>
                         </HistoryProvider>

@@ -33,3 +33,12 @@ test('an endpoint needs a model, and holds no secret', () => {
     expect(() => configWith({ AI_ENDPOINT: 'https://notes.example/v1' })).toThrow('AI_MODEL');
     expect(() => configWith({ AI_ENDPOINT: 'https://me:key@notes.example/v1', AI_MODEL: 'qwen' })).toThrow('password');
 });
+
+test("the full dictionary's address is ECDICT's own file, unless the build names another", () => {
+    expect(configWith({}).extra.dictionaryUrl).toMatch(/^https:\/\/raw\.githubusercontent\.com\/.*\/ecdict\.csv$/);
+    const mirror = 'https://files.example/ecdict.zip';
+    expect(configWith({ DICTIONARY_URL: mirror }).extra.dictionaryUrl).toBe(mirror);
+    for (const DICTIONARY_URL of ['http://files.example/a.csv', 'files.example', 'https://me:key@files.example']) {
+        expect(() => configWith({ DICTIONARY_URL })).toThrow('DICTIONARY_URL');
+    }
+});

@@ -17,6 +17,8 @@ export type Services = {
     limits: FolderLimits | undefined;
     /** Null in a build without an AI endpoint. */
     noteService: AiNoteService | null;
+    /** Where the user's browser downloads the full dictionary. The app itself never requests it. */
+    dictionaryUrl: string;
     supportEmail: string | null;
     version: string;
     pickFile(): Promise<PickedFile | null>;

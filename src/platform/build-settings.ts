@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 export type BuildSettings = {
     aiEndpoint: string | null;
     aiModel: string;
+    dictionaryUrl: string;
     supportEmail: string | null;
     version: string;
 };
@@ -14,6 +15,7 @@ const extra: Partial<Record<keyof BuildSettings, string>> = Constants.expoConfig
 export const buildSettings: BuildSettings = {
     aiEndpoint: extra.aiEndpoint || null,
     aiModel: extra.aiModel ?? '',
+    dictionaryUrl: extra.dictionaryUrl ?? '',
     supportEmail: extra.supportEmail || null,
     version: Constants.expoConfig?.version ?? '',
 };

@@ -24,7 +24,9 @@ jest.mock('../../node_modules/expo-document-picker/build/ExpoDocumentPicker', ()
 jest.mock('@/assets/sample.db', () => 'sample.db');
 jest.mock('expo-asset', () => {
     const actual = jest.requireActual('expo-asset');
-    const localUri = jest.requireActual('./native/file-system').uriOf(jest.requireActual('./test-sample').TEST_SAMPLE);
+    // `require`, so that a test can mock that module and run on another sample.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const localUri = jest.requireActual('./native/file-system').uriOf(require('./test-sample').TEST_SAMPLE);
     const fromModule = actual.Asset.fromModule;
     actual.Asset.fromModule = (id) =>
         id === 'sample.db' ? { downloadAsync: async () => ({ localUri }) } : fromModule(id);

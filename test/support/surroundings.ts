@@ -19,6 +19,7 @@ beforeEach(() => {
         build: {
             aiEndpoint: 'https://ai.example',
             aiModel: 'm',
+            dictionaryUrl: 'https://files.example/ecdict.csv',
             supportEmail: 'support@example.com',
             version: '1.2.3',
         },
