@@ -10,7 +10,7 @@ const MIN_ENGLISH_LETTERS = 3;
 export async function lookUpChinese(sources: LookupSources, query: string, key: string): Promise<LookupResult | null> {
     const rows = await findByChinese(sources.dictionary, query);
     if (rows.length > 0) {
-        return { query, guesses: [], kind: 'chinese', rows };
+        return { query, guesses: [], kind: 'chinese', rows: rows.map((row) => ({ ...row, match: null })), terms: [] };
     }
     return key.length < MIN_ENGLISH_LETTERS ? { query, guesses: [], kind: 'none' } : null;
 }
