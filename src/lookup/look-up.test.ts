@@ -1,4 +1,4 @@
-import { lookUp, openHeadword } from '@/lookup/look-up';
+import { findExact, lookUp, openHeadword } from '@/lookup/look-up';
 
 import { wordsOf } from '../../scripts/bench/lookup-inputs';
 import { sourcesOf } from '../../test/support/dictionary';
@@ -72,4 +72,27 @@ describe('the three steps', () => {
         expect((await openHeadword(sources, '?')).kind).toBe('invalid');
         expect((await openHeadword(sources, 'x'.repeat(9999))).query).toBe('x'.repeat(64));
     });
+});
+
+test('of thousands of headwords with one strip key, the best by frq and then by word are listed', async () => {
+    const crowd = Array.from({ length: 3000 }, (_, n) => ({
+        word: `a${String.fromCharCode(0x6000 - n)}`,
+        translation: '词',
+    }));
+    const crowded = await sourcesOf([
+        ...crowd,
+        { word: 'A型', translation: '型', frq: 9 },
+        { word: 'a.', translation: '甲' },
+    ]);
+    const byWord = crowd.map(({ word }) => word).sort();
+    expect(wordsOf(await lookUp(crowded, 'a-'))).toEqual(['A型', 'a.', ...byWord.slice(0, 18)]);
+    expect(wordsOf(await lookUp(crowded, 'a.'))).toEqual(['a.', 'A型', ...byWord.slice(0, 19)]);
+});
+
+test.each([
+    [' ＵＳ ', ['us', 'US']],
+    ['long_time', []],
+    ['...', []],
+])('step 1 alone finds for %j: %j', async (query, words) => {
+    expect((await findExact(sources, query)).map(({ word }) => word)).toEqual(words);
 });

@@ -1,5 +1,6 @@
+import { CROWD_SIZE, SAME_KEY_ORDER, SAME_KEY_ROWS } from '@/dictionary-file/derived/crowded-keys';
 import { CORPUS_RANK, MARKED, RANK } from '@/dictionary-file/ranks';
-import { isHeadword, MAX_ROWS, MEANING, type MeaningRow } from '@/lookup/rows';
+import { isHeadword, MEANING, type MeaningRow } from '@/lookup/rows';
 import { type Entry, NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -8,6 +9,12 @@ import type { SqlDatabase } from '@/models/sql';
 export type Match = Entry & MeaningRow & { exact: number; marked: number | null; corpusRank: number | null };
 
 const ENTRY_COLUMNS = ['word', 'sw', ...TEXT_COLUMNS, ...NUMBER_COLUMNS].map((name) => `entry.${name}`).join(', ');
+
+/** The rows with a strip key: all of them or, of a crowd, some that include the best. */
+const WITH_STRIP_KEY = `
+    SELECT * FROM (SELECT rowid FROM stardict WHERE sw = ? COLLATE NOCASE LIMIT ${CROWD_SIZE})
+    UNION ALL
+    SELECT entry.rowid FROM dict_crowded crowd CROSS JOIN stardict entry ON ${isHeadword('crowd.word')} WHERE crowd.sw = ?`;
 
 const MATCHES = `
     SELECT ${ENTRY_COLUMNS}, ${MEANING} AS meaning, ${MARKED} AS marked, ${CORPUS_RANK} AS corpusRank, found.exact
@@ -18,8 +25,8 @@ const MATCHES = `
         WHERE folded.key = ?
         UNION ALL
         SELECT * FROM (
-            SELECT rowid, 0 FROM stardict WHERE sw = ? COLLATE NOCASE
-            ORDER BY iif(frq > 0, frq, NULL) NULLS LAST, word COLLATE NOCASE, word COLLATE BINARY LIMIT ${MAX_ROWS + 1})
+            SELECT rowid, 0 FROM stardict WHERE rowid IN (${WITH_STRIP_KEY})
+            ORDER BY ${SAME_KEY_ORDER} LIMIT ${SAME_KEY_ROWS})
     ) found CROSS JOIN stardict entry ON entry.rowid = found.at
     ORDER BY iif(found.exact, ${RANK}, iif(entry.frq > 0, entry.frq, NULL)) NULLS LAST,
         entry.word COLLATE NOCASE, entry.word COLLATE BINARY`;
@@ -33,6 +40,6 @@ export async function findMatches(
     query: string,
     key: string,
 ): Promise<{ exact: Match[]; sameKey: Match[] }> {
-    const rows = await db.all<Match>(MATCHES, [query, query, key || null]);
+    const rows = await db.all<Match>(MATCHES, [query, query, key || null, key]);
     return { exact: rows.filter((row) => row.exact), sameKey: rows.filter((row) => !row.exact) };
 }
