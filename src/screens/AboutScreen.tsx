@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import EcdictLink from '@/components/dictionaries/EcdictLink';
 import Card from '@/components/ui/Card';
 import Page from '@/components/ui/Page';
 import RowGroup from '@/components/ui/RowGroup';
 import TitledBlock from '@/components/ui/TitledBlock';
+import WebLinkRow from '@/components/ui/WebLinkRow';
 import { useServices } from '@/context/services-context';
 import { ECDICT_LICENCE } from '@/models/ecdict-licence';
 
@@ -33,7 +33,12 @@ export default function AboutScreen(): ReactNode {
                         <Text className="text-body text-ink">{t('about.ecdict')}</Text>
                         <Text className="text-body text-ink">{t('about.ecdictSample')}</Text>
                     </View>
-                    <EcdictLink />
+                    <WebLinkRow label={t('about.website')} url="https://github.com/skywind3000/ECDICT" />
+                </RowGroup>
+                <RowGroup>
+                    <Text className="p-3.5 text-body text-ink">{t('about.cedict')}</Text>
+                    <WebLinkRow label={t('about.cedictWebsite')} url="https://cc-cedict.org" />
+                    <WebLinkRow label={t('about.cedictLicence')} url="https://creativecommons.org/licenses/by-sa/4.0" />
                 </RowGroup>
             </TitledBlock>
             <TitledBlock title={t('about.credits')}>

@@ -8,7 +8,7 @@ export const about = {
     ecdict: 'Made for ECDICT, the open English–Chinese dictionary by Linwei (skywind3000) and its contributors.',
     ecdictSample: "The built-in sample is ECDICT's own exam and everyday vocabulary.",
     cedict: 'Chinese input also uses CC-CEDICT, the community Chinese–English dictionary published by MDBG, under the Creative Commons Attribution-ShareAlike 4.0 licence (CC BY-SA 4.0). Its meanings are shown without their markup and cross-references, and stay under that licence.',
-    cedictWebsite: 'CC-CEDICT',
+    cedictWebsite: "CC-CEDICT's home",
     cedictLicence: "CC-CEDICT's licence",
     website: 'ECDICT on GitHub',
     licence: "ECDICT's licence",
