@@ -1,4 +1,5 @@
 import { glossOf } from '@/lookup/entry/senses';
+import { USAGE_NOTE } from '@/lookup/offensive';
 import type { Glossed } from '@/models/glossed';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -7,8 +8,8 @@ import type { SqlDatabase } from '@/models/sql';
 /** The length of every list of words. */
 export const MAX_ROWS = 20;
 
-/** The start of a row's meaning: enough for a gloss. */
-export const MEANING = `substr(coalesce(nullif(entry.translation, ''), entry.definition), 1, 200)`;
+/** The start of a row's meaning: enough for a gloss, and for telling whether the word is offensive. */
+export const MEANING = `substr(coalesce(nullif(entry.translation, ''), entry.definition), 1, 200) || ${USAGE_NOTE}`;
 
 /** The condition that `entry` is the very headword that an SQL expression gives, through the index on `word`. */
 export function isHeadword(expression: string): string {
