@@ -1,28 +1,28 @@
-import { useRef } from 'react';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useHistory } from '@/context/history-context';
 import { useServices } from '@/context/services-context';
-import { useEscalate } from '@/hooks/use-escalate';
+import { answerQuery, readDictionary, type Answer } from '@/hooks/dictionary-queries';
 import { lookUp, openHeadword } from '@/lookup/look-up';
-import type { LookupResult, LookupSources } from '@/models/lookup';
 
-// Runs lookups on the active dictionary. Only the latest one is answered, and only searches go into history.
+// Runs the lookups that the user asks for. Only the latest one is answered, and only searches go into history.
 
-export type Answer = LookupResult | { kind: 'unreadable' };
+export type LookupRequest = {
+    dictionaryId: string;
+    text: string;
+    /**
+     * `typed` text is cut to 64 characters, while an `offered` word (a suggestion, a guess or a recent search) is taken
+     * whole. Both are searches. A `linked` word, in a result or an entry, is not.
+     */
+    origin: 'typed' | 'offered' | 'linked';
+};
 
-export type ExactAnswer = Extract<Answer, { kind: 'exact' }>;
+/** An answer, and the address under which a screen finds it in the cache. */
+export type Found = { dictionaryId: string; word: string; answer: Answer };
 
-/** Every answer that is shown as a list or a message, not as an entry. */
-export type InexactAnswer = Exclude<Answer, ExactAnswer>;
-
-/** Each gives null when a later lookup, `abandon` or a change of dictionary has overtaken it. */
 type Lookup = {
-    /** Searches for what the user typed. */
-    search(input: string): Promise<Answer | null>;
-    /** Searches for a headword that was offered: a suggestion or a guess. */
-    accept(word: string): Promise<Answer | null>;
-    /** Opens a headword from a result or an entry, which is not a new search. */
-    follow(word: string): Promise<Answer | null>;
+    /** Calls `onFound` unless a later lookup or `abandon` has overtaken this one, or its screen has closed. */
+    run(request: LookupRequest, onFound: (found: Found) => void): void;
     abandon(): void;
 };
 
@@ -32,32 +32,33 @@ const KINDS_WITH_RESULTS: Answer['kind'][] = ['exact', 'similar', 'chinese'];
 export function useLookup(): Lookup {
     const { dictionaryStore } = useServices();
     const { remember } = useHistory();
-    const escalate = useEscalate();
-    const latestTurn = useRef(0);
+    const client = useQueryClient();
 
-    async function run(
-        work: (sources: LookupSources) => Promise<LookupResult>,
-        isSearch: boolean,
-    ): Promise<Answer | null> {
-        const turn = ++latestTurn.current;
-        const dictionaryId = dictionaryStore.getState().active.id;
-        const read = await dictionaryStore.read(dictionaryId, work).catch(escalate);
-        if (!read || turn !== latestTurn.current || dictionaryId !== dictionaryStore.getState().active.id) {
-            return null;
-        }
-        if (read.kind === 'unreadable') {
-            return read;
-        }
-        if (isSearch && KINDS_WITH_RESULTS.includes(read.value.kind)) {
-            remember(read.value.query);
-        }
-        return read.value;
+    async function find({ dictionaryId, text, origin }: LookupRequest): Promise<Found> {
+        const look = origin === 'typed' ? lookUp : openHeadword;
+        const answer = await readDictionary(dictionaryStore, dictionaryId, (sources) => look(sources, text));
+        const word = answer.kind === 'exact' ? answer.entry.word : text;
+        // The screen that opens next finds its answer here, so it is whole on its first frame.
+        await client.query({
+            ...answerQuery(dictionaryStore, dictionaryId, word),
+            queryFn: () => answer,
+            staleTime: 0,
+        });
+        return { dictionaryId, word, answer };
     }
+    const { mutate, reset } = useMutation({ mutationFn: find, networkMode: 'always', gcTime: 0, throwOnError: true });
 
     return {
-        search: (input) => run((sources) => lookUp(sources, input), true),
-        accept: (word) => run((sources) => openHeadword(sources, word), true),
-        follow: (word) => run((sources) => openHeadword(sources, word), false),
-        abandon: () => void ++latestTurn.current,
+        run: (request, onFound) =>
+            mutate(request, {
+                onSuccess(found) {
+                    const { answer } = found;
+                    if (request.origin !== 'linked' && 'query' in answer && KINDS_WITH_RESULTS.includes(answer.kind)) {
+                        remember(answer.query);
+                    }
+                    onFound(found);
+                },
+            }),
+        abandon: reset,
     };
 }

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import type { InexactAnswer } from '@/hooks/dictionary-queries';
 import { useDictionaries } from '@/hooks/use-dictionaries';
-import { useLookup, type Answer, type InexactAnswer } from '@/hooks/use-lookup';
+import { useLookup, type Found, type LookupRequest } from '@/hooks/use-lookup';
 import { useSuggestions } from '@/hooks/use-suggestions';
-import type { Glossed } from '@/models/glossed';
+import type { TypingAnswer } from '@/models/lookup';
 
 // The state of the Search screen: what is in the box, and what is shown under it.
 
@@ -11,64 +12,62 @@ type Search = {
     /** Text that was put into the box, not typed. `serial` changes each time. */
     preset: { text: string; serial: number };
     text: string;
-    shown: InexactAnswer | { kind: 'suggestions'; rows: Glossed[] } | null;
+    dictionaryId: string;
+    shown: InexactAnswer | TypingAnswer | null;
+    /** Whether `shown` answers a search that was submitted, as against text that is still being typed. */
+    isSubmitted: boolean;
     type(text: string): void;
     submit(text: string): void;
     /** Puts an earlier query into the box and searches for it. */
     repeat(query: string): void;
-    accept(word: string): void;
-    follow(word: string): void;
+    /** Opens a word from what is shown, which stays as it is. */
+    pick(request: LookupRequest): void;
 };
 
-/** A search session. `open` gets the answers that need a screen of their own, while the list stays as it is. */
-export function useSearch(open: (answer: Answer | null) => void): Search {
+/** A search session, which starts with a search for `firstQuery`. `open` gets what needs a screen of its own. */
+export function useSearch(firstQuery: string, open: (found: Found) => void): Search {
     const lookup = useLookup();
-    const dictionaryId = useDictionaries((state) => state.active.id);
-    const [preset, setPreset] = useState({ text: '', serial: 0 });
-    const [text, setText] = useState('');
-    const [submitted, setSubmitted] = useState<{ dictionaryId: string; answer: Answer } | null>(null);
+    const dictionaryId = useDictionaries((state) => state.answering.id);
+    const [preset, setPreset] = useState({ text: firstQuery, serial: 0 });
+    const [text, setText] = useState(firstQuery);
+    const [submitted, setSubmitted] = useState<Found | null>(null);
 
     // An answer belongs to its dictionary: under another, the box's text gets that one's suggestions.
     const result = submitted?.dictionaryId === dictionaryId ? submitted.answer : null;
-    const suggested = useSuggestions(result ? '' : text);
+    const suggested = useSuggestions(dictionaryId, result ? '' : text);
 
-    function shown(): Search['shown'] {
-        if (result) {
-            return result.kind === 'exact' ? null : result;
-        }
-        return suggested?.kind === 'read' ? { kind: 'suggestions', rows: suggested.value } : suggested;
-    }
-
-    async function submit(input: string): Promise<void> {
+    function search(input: string, origin: LookupRequest['origin']): void {
         if (input.trim() === '') {
             return;
         }
-        const answer = await lookup.search(input);
-        if (!answer) {
-            return;
-        }
-        setSubmitted({ dictionaryId, answer });
-        if (answer.kind === 'exact') {
-            open(answer);
-        }
+        lookup.run({ dictionaryId, text: input, origin }, (found) => {
+            setSubmitted(found);
+            if (found.answer.kind === 'exact') {
+                open(found);
+            }
+        });
     }
+
+    const start = useEffectEvent(() => search(firstQuery, 'typed'));
+    useEffect(() => start(), []);
 
     return {
         preset,
         text,
-        shown: shown(),
+        dictionaryId,
+        shown: result?.kind === 'exact' ? null : (result ?? suggested),
+        isSubmitted: result !== null,
         type(typed) {
             lookup.abandon();
             setText(typed);
             setSubmitted(null);
         },
-        submit,
+        submit: (input) => search(input, 'typed'),
         repeat(query) {
             setPreset(({ serial }) => ({ text: query, serial: serial + 1 }));
             setText(query);
-            void submit(query);
+            search(query, 'offered');
         },
-        accept: (word) => lookup.accept(word).then(open),
-        follow: (word) => lookup.follow(word).then(open),
+        pick: (request) => lookup.run(request, open),
     };
 }

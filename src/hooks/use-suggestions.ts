@@ -1,44 +1,32 @@
-import { useEffect, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/context/services-context';
-import { useDictionaries } from '@/hooks/use-dictionaries';
-import { useEscalate } from '@/hooks/use-escalate';
-import { suggest } from '@/lookup/suggest';
-import type { DictionaryRead } from '@/models/dictionary-store';
-import type { Glossed } from '@/models/glossed';
+import { readDictionary, type Unreadable } from '@/hooks/dictionary-queries';
+import { answerWhileTyping } from '@/lookup/while-typing';
+import type { TypingAnswer } from '@/models/lookup';
 
-// Suggestions for what is being typed.
+// What shows under the box while the user types.
 
 const TYPING_PAUSE_MS = 150;
 
-/** The latest suggestions from the active dictionary, which stay up while the next are fetched; null without text. */
-export function useSuggestions(text: string): DictionaryRead<Glossed[]> | null {
+type Suggested = TypingAnswer | Unreadable | null;
+
+/** The answer to the text once typing pauses. The last one stays up until the next has come; null without text. */
+export function useSuggestions(dictionaryId: string, text: string): Suggested {
     const { dictionaryStore } = useServices();
-    const escalate = useEscalate();
-    const dictionaryId = useDictionaries((state) => state.active.id);
-    const [found, setFound] = useState<{ dictionaryId: string; read: DictionaryRead<Glossed[]> } | null>(null);
     const isBlank = text.trim() === '';
-
-    useEffect(() => {
-        if (isBlank) {
-            return;
-        }
-        let isWanted = true;
-        const timer = setTimeout(async () => {
-            const read = await dictionaryStore.read(dictionaryId, (sources) => suggest(sources, text)).catch(escalate);
-            if (read && isWanted) {
-                setFound({ dictionaryId, read });
-            }
-        }, TYPING_PAUSE_MS);
-        return () => {
-            isWanted = false;
-            clearTimeout(timer);
-        };
-    }, [dictionaryStore, escalate, dictionaryId, text, isBlank]);
-
-    if (found && (isBlank || found.dictionaryId !== dictionaryId)) {
-        setFound(null);
-        return null;
-    }
-    return found?.read ?? null;
+    const { data } = useQuery<Suggested>({
+        queryKey: [dictionaryId, 'suggestions', text],
+        // The next keystroke changes the key, which aborts this query during its pause.
+        async queryFn({ signal }) {
+            await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));
+            return signal.aborted
+                ? null
+                : readDictionary(dictionaryStore, dictionaryId, (sources) => answerWhileTyping(sources, text));
+        },
+        initialData: isBlank ? null : undefined,
+        placeholderData: (previous, query) => (query?.queryKey[0] === dictionaryId ? previous : undefined),
+        throwOnError: true,
+    });
+    return data ?? null;
 }

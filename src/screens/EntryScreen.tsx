@@ -11,10 +11,9 @@ import GuessChips from '@/components/search/GuessChips';
 import Page from '@/components/ui/Page';
 import { usePreferences } from '@/context/preferences-context';
 import { useAiNote } from '@/hooks/use-ai-note';
-import { useLookup } from '@/hooks/use-lookup';
 import type { EntryDetail } from '@/models/entry-detail';
 import type { ScreenProps } from '@/screens/routes';
-import { useShowAnswer } from '@/screens/use-show-answer';
+import { useAnswerScreen } from '@/screens/use-answer-screen';
 
 // Entry Detail: all that the dictionary has on one headword.
 
@@ -26,15 +25,21 @@ function EntryNote({ entry }: { entry: EntryDetail }): ReactNode {
 /** The Entry Detail screen. */
 export default function EntryScreen({ route }: ScreenProps<'Entry'>): ReactNode {
     const { t } = useTranslation();
-    const { entry, guesses } = route.params.answer;
+    const { word, dictionaryId } = route.params;
     const { aiEnabled } = usePreferences();
-    const { accept, follow } = useLookup();
-    const show = useShowAnswer();
-    const open = (word: string): Promise<void> => follow(word).then(show);
+    const { answer, pick } = useAnswerScreen(dictionaryId, word);
+    if (answer?.kind !== 'exact') {
+        return null;
+    }
+    const { entry, guesses } = answer;
+    const open = (text: string): void => pick({ dictionaryId, text, origin: 'linked' });
 
     return (
         <Page>
-            <GuessChips words={guesses.map(({ word }) => word)} onPick={(word) => accept(word).then(show)} />
+            <GuessChips
+                words={guesses.map(({ word }) => word)}
+                onPick={(text) => pick({ dictionaryId, text, origin: 'offered' })}
+            />
             <EntryHead entry={entry} />
             <Definitions language="chinese" senses={entry.chinese} />
             <RelatedWords title={t('entry.bases')} rows={entry.bases} onOpen={open} />

@@ -23,19 +23,30 @@ import { useShowAnswer } from '@/screens/use-show-answer';
 // In a browser any scroll counts as a drag, the list's own shrinking included.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): ReactNode {
+function SearchSession({
+    firstQuery,
+    onOpenDictionaries,
+}: {
+    firstQuery: string;
+    onOpenDictionaries(): void;
+}): ReactNode {
     const { t } = useTranslation();
     const active = useDictionaries((state) => state.active);
     const hasOnlySample = useDictionaries((state) => state.dictionaries.length === 1);
     const { queries, forget } = useHistory();
-    const { preset, text, shown, type, submit, repeat, accept, follow } = useSearch(useShowAnswer());
+    const { preset, text, dictionaryId, shown, isSubmitted, type, submit, repeat, pick } = useSearch(
+        firstQuery,
+        useShowAnswer(),
+    );
+    const accept = (word: string): void => pick({ dictionaryId, text: word, origin: 'offered' });
+    const follow = (word: string): void =>
+        pick({ dictionaryId, text: word, origin: isSubmitted ? 'linked' : 'offered' });
 
     // A new list is read from its top.
     const page = useRef<ScrollView>(null);
-    const list = shown?.kind === 'suggestions' ? shown.rows : shown;
     useEffect(() => {
         page.current?.scrollTo({ y: 0, animated: false });
-    }, [list]);
+    }, [shown]);
 
     return (
         <>
@@ -93,6 +104,10 @@ function SearchSession({ onOpenDictionaries }: { onOpenDictionaries(): void }): 
 /** The Search screen. */
 export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactNode {
     return (
-        <SearchSession key={route.params?.startedAt} onOpenDictionaries={() => navigation.navigate('Dictionaries')} />
+        <SearchSession
+            key={route.params?.startedAt}
+            firstQuery={route.params?.query ?? ''}
+            onOpenDictionaries={() => navigation.navigate('Dictionaries')}
+        />
     );
 }

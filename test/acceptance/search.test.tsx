@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { makeMutable } from 'react-native-reanimated';
 
-import * as suggestions from '@/lookup/suggest';
+import * as typing from '@/lookup/while-typing';
 
 import {
     expectEntry,
@@ -70,7 +70,7 @@ describe('the box', () => {
 
 describe('suggestions', () => {
     test('are fetched once typing pauses, and announced', async () => {
-        const suggest = jest.spyOn(suggestions, 'suggest');
+        const suggest = jest.spyOn(typing, 'answerWhileTyping');
         await launch();
         ['l', 'lo', 'longti'].forEach(type);
         await expectWords('suggestion', ['longtime']);
@@ -137,8 +137,7 @@ describe('results', () => {
 
     test('Chinese input lists English words, and Back returns to the list', async () => {
         await launch();
-        type('放弃');
-        await press(/^Look it up/);
+        search('放弃');
         await screen.findByRole('heading', { name: 'English words' });
         const rows = wordsOf('result-row');
         await press(/^abandon,/);
@@ -184,7 +183,7 @@ describe('results', () => {
 
     test('a fault in the code reaches the error screen, whose retry starts afresh', async () => {
         jest.spyOn(console, 'error').mockImplementation(() => {});
-        jest.spyOn(suggestions, 'suggest').mockRejectedValueOnce(new TypeError('a fault'));
+        jest.spyOn(typing, 'answerWhileTyping').mockRejectedValueOnce(new TypeError('a fault'));
         await launch();
         type('hell');
         await screen.findByText('Something went wrong');

@@ -6,8 +6,8 @@ import GuessChips from '@/components/search/GuessChips';
 import Button from '@/components/ui/Button';
 import GlossedRows from '@/components/ui/GlossedRows';
 import Message from '@/components/ui/Message';
+import type { InexactAnswer } from '@/hooks/dictionary-queries';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import type { InexactAnswer } from '@/hooks/use-lookup';
 
 // What a lookup shows when it opens no entry: guesses, then a list or a message.
 
