@@ -1,13 +1,20 @@
 import { createContext, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 
-import { useNotify, type NoticeName } from '@/context/notice-context';
+import { useNotify } from '@/context/notice-context';
 import { useRequired } from '@/context/required-context';
 import { useServices } from '@/context/services-context';
 import { saveHistory, withQuery, type HistoryItem } from '@/storage/history-storage';
 
 // The recent searches. The screen shows only what has been saved, and says so when a save fails.
 
-type History = { queries: string[]; remember(query: string): void; forget(query: string): void; clear(): void };
+type History = {
+    queries: string[];
+    /** Grows each time the history is cleared, so that Search can drop the word that is still in its box. */
+    timesCleared: number;
+    remember(query: string): void;
+    forget(query: string): void;
+    clear(): void;
+};
 
 const HistoryContext = createContext<History | null>(null);
 
@@ -16,10 +23,11 @@ export function HistoryProvider({ stored, children }: PropsWithChildren<{ stored
     const { store } = useServices();
     const notify = useNotify();
     const [items, setItems] = useState(stored);
+    const [timesCleared, setTimesCleared] = useState(0);
     // Each change waits for the one before, so that none is lost.
     const saved = useRef(Promise.resolve(stored));
 
-    function change(edit: (before: HistoryItem[]) => HistoryItem[], success?: NoticeName): void {
+    function change(edit: (before: HistoryItem[]) => HistoryItem[], onSaved?: () => void): void {
         saved.current = saved.current.then(async (before) => {
             const after = edit(before);
             try {
@@ -29,18 +37,24 @@ export function HistoryProvider({ stored, children }: PropsWithChildren<{ stored
                 return before;
             }
             setItems(after);
-            if (success) {
-                notify(success);
-            }
+            onSaved?.();
             return after;
         });
     }
 
     const history: History = {
         queries: items.map((item) => item.query),
+        timesCleared,
         remember: (query) => change((before) => withQuery(before, query, new Date())),
         forget: (query) => change((before) => before.filter((item) => item.query !== query)),
-        clear: () => change(() => [], 'historyCleared'),
+        clear: () =>
+            change(
+                () => [],
+                () => {
+                    setTimesCleared((times) => times + 1);
+                    notify('historyCleared');
+                },
+            ),
     };
     return <HistoryContext value={history}>{children}</HistoryContext>;
 }

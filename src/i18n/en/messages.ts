@@ -29,6 +29,7 @@ export const en = {
         notDeleted: "Couldn't delete the dictionary",
         importReady: 'The import has finished. Choose it in Dictionaries.',
         importFailed: 'The import has stopped. Dictionaries says why.',
+        fileNotPicked: "Couldn't get the file. Save it on this device, then choose it again.",
         linkNotOpened: "Couldn't open the link",
     },
     search,

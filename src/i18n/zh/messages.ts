@@ -30,6 +30,7 @@ export const zh: typeof en = {
         notDeleted: '删除词典失败',
         importReady: '导入完成，可在词典管理中选用',
         importFailed: '导入已停止，可在词典管理中查看原因',
+        fileNotPicked: '未能获取文件，请先把它保存到本机，再重新选择',
         linkNotOpened: '无法打开链接',
     },
     search,
