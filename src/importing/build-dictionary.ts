@@ -48,7 +48,7 @@ export async function buildDictionary(
     try {
         await db.exec(BUILD_SETTINGS);
         const rows = await (source.format === 'csv'
-            ? loadCsv(db, bytes, source.header, tracker)
+            ? loadCsv(db, bytes, source.layout, tracker)
             : loadDatabase(db, tracker));
         return await finish(db, rows, tracker);
     } finally {

@@ -1,5 +1,5 @@
 import { ImportError } from '@/importing/import-error';
-import type { ByteReader } from '@/models/files';
+import type { ByteReader, PickedFile } from '@/models/files';
 
 // Reads a picked file piece by piece.
 
@@ -7,8 +7,21 @@ import type { ByteReader } from '@/models/files';
 export type ByteStream = () => Promise<Uint8Array | null>;
 
 /** Handles a failed open or read: the file's provider can't serve it. */
-export function refuseUnreadable(): never {
+function refuseUnreadable(): never {
     throw new ImportError({ reason: 'unreadable' });
+}
+
+/** Opens the file for the length of `work`. */
+export async function withReader<Result>(
+    file: PickedFile,
+    work: (reader: ByteReader) => Promise<Result>,
+): Promise<Result> {
+    const reader = await file.open().catch(refuseUnreadable);
+    try {
+        return await work(reader);
+    } finally {
+        await reader.close().catch(() => {});
+    }
 }
 
 /** Streams `length` bytes from `start`, or all that there is when `length` is null. Fewer is a failure. */

@@ -1,4 +1,4 @@
-import { fold, normalise } from '@/dictionary-file/keys';
+import { fold, hasChinese, normalise } from '@/dictionary-file/keys';
 import type { SkipReason } from '@/models/import';
 
 // Turns cells, as ECDICT and spreadsheets write them, into stored values.
@@ -32,6 +32,13 @@ export function readNumber(cell: string): number | null {
     const digits = GROUPED.exec(text)?.[1].replace(/\D/g, '') ?? text;
     const value = DECIMAL.test(digits) ? Number(digits.replace(',', '.')) : TRUTHS.get(text);
     return value !== undefined && Number.isSafeInteger(value) ? value : null;
+}
+
+export const isBlank = (cell: string): boolean => cell.trim() === '';
+
+/** Whether the cell could be an English word or phrase, and not a number, a phonetic in brackets or a meaning. */
+export function isEnglishWord(cell: string): boolean {
+    return /[a-z]/i.test(cell) && !/^\s*[[/]/.test(cell) && !hasChinese(cell);
 }
 
 /** Why a row with this word can't be an entry, if it can't. */

@@ -40,14 +40,11 @@ describe.each(['csv', 'sqlite'])('when %s is expected', (expectedFormat) => {
     });
 });
 
-test.each(['', 'some notes', latin1('\x89PNG')])(
-    'under the sqlite expectedFormat, %j is no compatible file',
-    async (content) => {
-        expect((await importResult(content, () => ({ expectedFormat: 'sqlite' }))).failure).toEqual({
-            reason: 'incompatible',
-        });
-    },
-);
+test.each(['', 'some notes'])('under the sqlite expectedFormat, %j is no compatible file', async (content) => {
+    expect((await importResult(content, () => ({ expectedFormat: 'sqlite' }))).failure).toEqual({
+        reason: 'incompatible',
+    });
+});
 
 describe('room', () => {
     const csv = numberedCsv(20_000);

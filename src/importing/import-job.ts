@@ -1,16 +1,19 @@
 import { buildDictionary } from '@/importing/build-dictionary';
-import { refuseUnreadable, type ByteStream } from '@/importing/byte-stream';
+import { withReader, type ByteStream } from '@/importing/byte-stream';
+import { openContent } from '@/importing/content';
 import { failureOf } from '@/importing/import-error';
 import { measureLimits } from '@/importing/size-limits';
-import { openSource, type Source } from '@/importing/source';
+import { checkSource, type Source } from '@/importing/source';
 import { createTracker, type ImportWatcher, type Tracker } from '@/importing/tracker';
 import type { ByteReader, DictionaryFolder, PickedFile } from '@/models/files';
-import type { ImportFailure, ImportFormat, ImportOutcome, ImportSummary } from '@/models/import';
+import type { CsvChoices, ImportFailure, ImportFormat, ImportOutcome, ImportSummary } from '@/models/import';
 
 // The one import job, for CSV, SQLite and zip, in the app and in the dict command.
 
 export type ImportRequest = ImportWatcher & {
+    /** It is left for the caller to release, who may want to preview it or try again. */
     file: PickedFile;
+    choices?: CsvChoices;
     /** Which kind of file the user meant to pick. */
     expectedFormat: ImportFormat;
     folder: DictionaryFolder;
@@ -40,22 +43,30 @@ function metered({ bytes, size, format }: Source, checkSize: (size: number) => v
 
 async function importFrom(reader: ByteReader, request: ImportRequest): Promise<ImportSummary> {
     const tracker = createTracker(request);
-    const source = await openSource(reader, request.file.size, request.expectedFormat);
+    const source = checkSource(await openContent(reader, request.file), request.expectedFormat, request.choices);
     const checkSize = await measureLimits(request.folder, source.format);
     checkSize(source.size ?? 0);
-    tracker.step({ totalBytes: source.size });
+    tracker.step({ totalBytes: source.size, zipped: source.zipMember !== null });
     await request.onStart?.(source.format);
 
     const bytes = metered(source, checkSize, tracker);
     const entries = await buildDictionary(source, bytes, request, tracker).catch(async (error: unknown) => {
-        const suspectsZip = source.zipped && GARBLED.includes(failureOf(error).reason);
+        const suspectsZip = source.zipMember !== null && GARBLED.includes(failureOf(error).reason);
         while (suspectsZip && (await bytes())) {
             // Reading on to the checksum tells a damaged zip from a bad CSV in a sound one.
         }
         throw error;
     });
     tracker.step({});
-    const summary = { format: source.format, entries, skipped: tracker.skipped() };
+    const summary = {
+        format: source.format,
+        entries,
+        untranslated: 0,
+        merged: 0,
+        skipped: tracker.skipped(),
+        ignoredColumns: [],
+        zipMember: source.zipMember,
+    };
     await request.publish?.(summary);
     return summary;
 }
@@ -63,16 +74,11 @@ async function importFrom(reader: ByteReader, request: ImportRequest): Promise<I
 /** Checks the file and the free space, then streams, indexes, verifies and publishes. Never rejects. */
 export async function runImport(request: ImportRequest): Promise<ImportOutcome> {
     const { file, folder, fileName } = request;
-    let reader: ByteReader | undefined;
     try {
-        reader = await file.open().catch(refuseUnreadable);
-        return { kind: 'imported', summary: await importFrom(reader, request) };
+        return { kind: 'imported', summary: await withReader(file, (reader) => importFrom(reader, request)) };
     } catch (error) {
         // Clean-up that fails must not hide the outcome. The app tries again at its next launch.
         await folder.remove(fileName).catch(() => {});
         return { kind: 'failed', failure: failureOf(error) };
-    } finally {
-        await reader?.close().catch(() => {});
-        await file.release().catch(() => {});
     }
 }

@@ -20,6 +20,8 @@ export const FIRST_PROGRESS: ImportProgress = {
     bytes: 0,
     totalBytes: null,
     fraction: null,
+    zipped: false,
+    secondsLeft: null,
 };
 
 /** Makes the tracker for one import. */
@@ -40,7 +42,12 @@ export function createTracker(watcher: ImportWatcher): Tracker {
         enter: (stage) => step({ stage, fraction: null }),
         skip(reason, first, count = 1) {
             const before = skipped.get(reason);
-            skipped.set(reason, { reason, count: (before?.count ?? 0) + count, first: before?.first ?? first });
+            skipped.set(reason, {
+                reason,
+                count: (before?.count ?? 0) + count,
+                first: before?.first ?? first,
+                words: [],
+            });
         },
         skipped: () => [...skipped.values()].sort((a, b) => a.first - b.first),
     };

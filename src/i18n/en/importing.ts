@@ -30,20 +30,30 @@ const failure: Record<ImportFailure['reason'], string> = {
     noEntries: 'This file has no entries.',
     damaged: 'This file is damaged. Download or copy it again.',
     incomplete: 'This file is incomplete. Download or copy it again.',
-    unclosedQuote:
-        'This file is damaged or incomplete: the row that starts at line {{line}} opens a quote (") and never closes it.',
-    damagedRow:
-        'This file is damaged or incomplete in the row that starts at line {{line}}. Download or copy it again.',
+    wrongEncoding: 'This file is not {{encoding}} text. Choose another encoding.',
+    noMeanings: 'No word in this file has a meaning. Check that the meanings are in the translation column.',
+    allSkipped:
+        'This file has no entries, because every row was skipped. $t(importing.skip.{{why}}), first at row {{first}}.',
+    unclosedQuote: 'This file is damaged or incomplete: row {{line}} opens a quote (") and never closes it.',
+    strayQuote:
+        'A quote (") in row {{line}} would join the rows after it into one cell. Remove it, and import the file again.',
+    damagedRow: 'This file is damaged or incomplete in row {{line}}. Download or copy it again.',
+    cutOff: 'This file is incomplete: it stops in the middle of row {{line}}. Download or copy it again. If that row is whole, add a line break after it.',
     rowTooLong:
-        'The row that starts at line {{line}} is over the limit of 1 MiB a row. The file may be damaged by a quote (") that is never closed.',
+        'Row {{line}} is over the limit of 1 MiB a row. The file may be damaged by a quote (") that is never closed.',
     tooLarge: 'This file is over the limit of 4 GiB, unpacked.',
     noSpace: 'Not enough storage. This import needs {{neededMb}} MB, and {{freeMb}} MB is free.',
     diskFull: 'Not enough storage. Free some space, then import the file again.',
     archive: 'This is a {{type}} archive. Unpack it first, then import the CSV or database inside.',
     spreadsheet: 'This is a spreadsheet ({{type}}). Save it as "CSV UTF-8", and import that file.',
+    document:
+        'This is a document ({{type}}). Copy its words into a spreadsheet, save that as "CSV UTF-8", and import it.',
+    picture: 'This is a picture ({{type}}). Import a CSV or SQLite file instead.',
+    webPage: 'This is a web page, not the file that it shows. Go back to the page and download the raw file.',
+    lfsPointer: 'This is a Git LFS pointer, not the file that it stands for. Go to its page and download the raw file.',
     otherDictionary:
         "This is an MDict dictionary ({{type}}), which the app can't read. Get ECDICT's CSV or SQLite file instead.",
-    zipContents: 'A zip must hold exactly one CSV or database. Unpack it, then import the file you want.',
+    zipContents: 'No CSV or database to import was found in this zip. Unpack it, then import the file you want.',
     zipUnsupported:
         'This zip has a password or an unusual compression method. Unpack it first, then import the file inside.',
     browserSize:
@@ -55,7 +65,12 @@ const failure: Record<ImportFailure['reason'], string> = {
 export const importing = {
     stage,
     skip,
-    firstLine: 'first at line {{first}}',
+    firstLine: 'first at row {{first}}',
     firstRow: 'first at row {{first}}',
+    untranslated: 'No Chinese meaning',
+    merged: 'Repeats joined to their word',
+    ignoredColumns: 'Ignored columns',
+    unnamedColumn: 'column {{number}}',
+    zipMember: 'Taken from the zip',
     failure,
 };

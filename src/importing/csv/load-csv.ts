@@ -1,11 +1,11 @@
 import { ENTRY_TABLE_COLUMNS } from '@/dictionary-file/schema';
 import type { ByteStream } from '@/importing/byte-stream';
-import type { CsvHeader } from '@/importing/csv/header';
+import type { CsvLayout } from '@/importing/csv/layout';
 import { createCsvParser } from '@/importing/csv/parser';
 import { createRowReader, INSERT_ROWS, rowsAsJson } from '@/importing/csv/rows';
+import { createDecoder, encodingFailure } from '@/importing/decoder';
 import { ImportError } from '@/importing/import-error';
 import type { Tracker } from '@/importing/tracker';
-import { createUtf8Decoder } from '@/importing/utf8';
 import type { SqlDatabase, SqlValue } from '@/models/sql';
 
 // Streams a CSV into a new `stardict` table. Each batch crosses to SQLite as one JSON string, and is
@@ -20,11 +20,11 @@ const BATCH_CHARS = 4 * 1024 * 1024;
 export async function loadCsv(
     db: SqlDatabase,
     bytes: ByteStream,
-    header: CsvHeader,
+    layout: CsvLayout,
     tracker: Tracker,
 ): Promise<number> {
     await db.exec(`CREATE TABLE stardict (${ENTRY_TABLE_COLUMNS})`);
-    const read = createRowReader(header, tracker);
+    const read = createRowReader(layout, tracker);
 
     // Rows become JSON a piece of the file at a time, so that no step holds the thread for long.
     let rows: SqlValue[][] = [];
@@ -57,13 +57,13 @@ export async function loadCsv(
         tracker.step({ rows: total });
     }
 
-    const parser = createCsvParser(header.separator, (cells, line, text) => {
+    const parser = createCsvParser(layout.separator, (cells, line, text) => {
         const row = read(cells, line, text);
         if (row && batch.rows + rows.push(row) === BATCH_ROWS) {
             pack(false);
         }
     });
-    const decoder = createUtf8Decoder({ reason: 'notUtf8' });
+    const decoder = createDecoder(layout.label, encodingFailure(layout.encoding));
     try {
         for (let piece = await bytes(); piece; piece = await bytes()) {
             const text = decoder.push(piece);

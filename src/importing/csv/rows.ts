@@ -1,6 +1,7 @@
 import { stripKeys } from '@/dictionary-file/keys';
 import { decodeEscapes, readNumber, wordFault } from '@/importing/cells';
-import { headerNames, type CsvHeader } from '@/importing/csv/header';
+import { isHeader, type Field } from '@/importing/csv/columns';
+import type { CsvLayout } from '@/importing/csv/layout';
 import type { Tracker } from '@/importing/tracker';
 import type { SqlValue } from '@/models/sql';
 
@@ -50,17 +51,22 @@ function numberOf(cell: string | undefined): number | null {
 }
 
 /** Makes the reader for a file with this header. It is written out column by column, for Hermes. */
-export function createRowReader({ names, padded, line: headerLine }: CsvHeader, tracker: Tracker): RowReader {
-    const width = names.length;
+export function createRowReader({ columns, fromRow, headerRow }: CsvLayout, tracker: Tracker): RowReader {
+    const { places, padded } = columns;
+    const width = columns.bounded ? columns.names.length : 1000;
+    const headerLine = Math.max(fromRow - 1, headerRow);
     // A column that the file lacks is read from just past the header, where a row that is kept has nothing.
-    const placeOf = (name: string): number => (names.includes(name) ? names.indexOf(name) : width);
+    const placeOf = (name: string): number => (places[name as Field] >= 0 ? places[name as Field] : width);
     const [, wordAt, , translationAt, bncAt, frqAt] = ALWAYS_SENT.map(placeOf);
     const [phoneticAt, definitionAt, exchangeAt, tagAt, posAt, collinsAt, oxfordAt] = SENT_IF_ANY.map(placeOf);
 
     function isKept(word: string, cells: string[], line: number): boolean {
         // Files joined end to end repeat their header.
-        const isHeader = line <= headerLine || (word.toLowerCase() === 'word' && headerNames(cells));
-        if (isHeader || (!(word && cells[translationAt]) && isFiller(cells))) {
+        if (
+            line <= headerLine ||
+            (word.toLowerCase() === 'word' && isHeader(cells)) ||
+            (!(word && cells[translationAt]) && isFiller(cells))
+        ) {
             return false;
         }
         const fault = wordFault(word) ?? (cells.splice(width).every(isBlank) ? null : 'extraCells');

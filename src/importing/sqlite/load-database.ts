@@ -1,10 +1,10 @@
 import { fromHex } from '@exodus/bytes/hex.js';
 
+import { createDecoder } from '@/importing/decoder';
 import { ImportError } from '@/importing/import-error';
 import { adoptLayout } from '@/importing/sqlite/layout';
 import { mendEntries } from '@/importing/sqlite/rows';
 import type { Tracker } from '@/importing/tracker';
-import { createUtf8Decoder } from '@/importing/utf8';
 import type { SqlDatabase } from '@/models/sql';
 
 // Turns the copy of a user's database into a table of entries.
@@ -19,7 +19,7 @@ async function checkEncoding(db: SqlDatabase): Promise<void> {
     if (encoding !== 'UTF-8') {
         throw new ImportError({ reason: 'databaseNotUtf8' });
     }
-    createUtf8Decoder({ reason: 'databaseNotUtf8' }).push(fromHex(sample ?? ''));
+    createDecoder('utf-8', { reason: 'databaseNotUtf8' }).push(fromHex(sample ?? ''));
 }
 
 /** Checks and mends the copy, and gives how many rows it holds. */

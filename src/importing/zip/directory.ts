@@ -1,13 +1,15 @@
-import { strFromU8 } from 'fflate';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import { gather, streamRange } from '@/importing/byte-stream';
 import { ImportError } from '@/importing/import-error';
 import type { ByteReader } from '@/models/files';
+import type { ImportFailure } from '@/models/import';
 
-// Finds the one dictionary in a zip through its central directory. fflate's streaming reader never
+// Finds the dictionary in a zip through its central directory. fflate's streaming reader never
 // looks there, yet it is the only place where every zip states its sizes and checksums.
 
 export type ZipMember = {
+    name: string;
     /** Where the packed bytes start in the zip. */
     offset: number;
     packedSize: number;
@@ -16,7 +18,7 @@ export type ZipMember = {
     deflated: boolean;
 };
 
-type Listed = Omit<ZipMember, 'deflated'> & { name: string; method: number; encrypted: boolean };
+type Listed = Omit<ZipMember, 'deflated'> & { method: number; encrypted: boolean };
 
 const SIGNATURE = { local: 0x04034b50, listed: 0x02014b50, end: 0x06054b50, end64: 0x06064b50, locator: 0x07064b50 };
 const RECORD_BYTES = { local: 30, listed: 46, end: 22, end64: 56, locator: 20 };
@@ -28,11 +30,16 @@ const SEE_ZIP64 = 0xffffffff;
 
 const CLUTTER = /\/$|^__MACOSX\/|(^|\/)(\.[^/]*|thumbs\.db|desktop\.ini)$/i;
 const DICTIONARY_NAME = /\.(csv|tsv|db|db3|sqlite|sqlite3)$/i;
-const SPREADSHEET_PARTS: Record<string, string> = {
-    xlsx: 'xl/workbook.xml',
-    ods: 'META-INF/manifest.xml',
-    numbers: 'Index/Document.iwa',
-};
+const TEXT_NAME = /(^|\/)(?!readme|licen[cs]e)[^/]*\.txt$/i;
+
+/** Office files are zips too. Each is known by a part that it always has. */
+const OFFICE_PARTS = new Map<string, ImportFailure>([
+    ['xl/workbook.xml', { reason: 'spreadsheet', type: 'xlsx' }],
+    ['META-INF/manifest.xml', { reason: 'spreadsheet', type: 'ods' }],
+    ['Index/Document.iwa', { reason: 'spreadsheet', type: 'numbers' }],
+    ['word/document.xml', { reason: 'document', type: 'docx' }],
+    ['ppt/presentation.xml', { reason: 'document', type: 'pptx' }],
+]);
 
 const uint32 = (view: DataView, at: number): number => view.getUint32(at, true);
 const uint16 = (view: DataView, at: number): number => view.getUint16(at, true);
@@ -89,8 +96,7 @@ function listMembers(directory: DataView): Listed[] {
             .map((value) => (value === SEE_ZIP64 ? uint64(directory, (wideAt += 8)) : value));
 
         members.push({
-            // Only ASCII parts of a name matter here, so its encoding doesn't.
-            name: strFromU8(new Uint8Array(directory.buffer, nameAt, extraAt - nameAt), true),
+            name: utf8toStringLoose(new Uint8Array(directory.buffer, nameAt, extraAt - nameAt)),
             encrypted: (uint16(directory, at + 8) & 1) === 1,
             method: uint16(directory, at + 10),
             crc: uint32(directory, at + 16),
@@ -104,25 +110,25 @@ function listMembers(directory: DataView): Listed[] {
 }
 
 function chooseMember(members: Listed[]): Listed {
-    for (const [type, part] of Object.entries(SPREADSHEET_PARTS)) {
-        if (members.some(({ name }) => name === part)) {
-            throw new ImportError({ reason: 'spreadsheet', type });
-        }
+    const [officeFile] = members.flatMap(({ name }) => OFFICE_PARTS.get(name) ?? []);
+    if (officeFile) {
+        throw new ImportError(officeFile);
     }
     const files = members.filter(({ name }) => !CLUTTER.test(name));
-    // Names matter only to pass over a readme or licence beside the dictionary.
-    const candidates = files.length > 1 ? files.filter(({ name }) => DICTIONARY_NAME.test(name)) : files;
-    if (candidates.length !== 1) {
+    // Names matter only to pass over a readme, a licence or a program beside the dictionary.
+    const named = [DICTIONARY_NAME, TEXT_NAME].map((pattern) => files.filter(({ name }) => pattern.test(name)));
+    const candidates = files.length > 1 ? (named.find((some) => some.length > 0) ?? []) : files;
+    if (candidates.length === 0) {
         throw new ImportError({ reason: 'zipContents' });
     }
-    const [member] = candidates;
+    const member = candidates.reduce((largest, other) => (other.size > largest.size ? other : largest));
     if (member.encrypted || !Object.values(METHOD).includes(member.method)) {
         throw new ImportError({ reason: 'zipUnsupported' });
     }
     return member;
 }
 
-/** Locates the zip's one CSV or database. */
+/** Locates the zip's CSV or database; the largest, if it has several. */
 export async function findZipMember(reader: ByteReader, zipSize: number): Promise<ZipMember> {
     const read: ReadView = async (offset, length) => {
         if (offset + length > zipSize) {
@@ -131,11 +137,13 @@ export async function findZipMember(reader: ByteReader, zipSize: number): Promis
         return new DataView((await gather(streamRange(reader, offset, length, length), length)).buffer);
     };
     try {
-        const { offset, method, packedSize, size, crc } = chooseMember(listMembers(await readDirectory(read, zipSize)));
+        const { name, offset, method, packedSize, size, crc } = chooseMember(
+            listMembers(await readDirectory(read, zipSize)),
+        );
         const local = await read(offset, RECORD_BYTES.local);
         expectSignature(local, 0, SIGNATURE.local);
         const headerBytes = RECORD_BYTES.local + uint16(local, 26) + uint16(local, 28);
-        return { offset: offset + headerBytes, packedSize, size, crc, deflated: method === METHOD.deflated };
+        return { name, offset: offset + headerBytes, packedSize, size, crc, deflated: method === METHOD.deflated };
     } catch (error) {
         throw (error as Error).name === 'RangeError' ? new ImportError({ reason: 'damaged' }) : error;
     }
