@@ -7,19 +7,25 @@ const PROPER_TERMS = `anal anus bestiality ejaculate fellatio incest masturbate 
     sex vagina`;
 
 /** Offensive in one sense, but their main sense is innocent: a bird, a name, a crack. */
-const AMBIGUOUS_WORDS = `abo ass boob chink cock coon cum dick dyke fag faggot fagot homo hooker prick pussy queer retard
+const AMBIGUOUS_WORDS = `abo ass boob chink cock coon cum dick dyke fag faggot fagot homo hooker nip prick pussy queer retard
     spastic spook tit`;
 
-/** Slurs that neither the package nor ECDICT's labels cover. */
-const MORE_SLURS = `blackamoor chinaman chinamen chinky darkies gook gweilo jap mongoloid negress negroid nigga paki
-    raghead sambo squaw towelhead`;
+/** What the package lacks, where ECDICT or CC-CEDICT gives it without a label. */
+const MORE_WORDS = `blackamoor chinaman chinamen chinky coolie crap darkies gook gweilo jap mongoloid negress negroid
+    nigga paki raghead retarded sambo squaw towelhead`;
 
 const wordsIn = (text: string): string[] => text.split(/\s+/);
 
 /** Endings that keep a word offensive. */
 const ENDINGS = '(?:s|(?<=[hos])es|t?(?:ed|ing|ers?)|ty|(?:head|hole|house|face)s?)?';
-/** These also offend inside a compound. */
-const COMPOUNDS = 'fuck|(?:bull|horse|dog|chicken|dip|ape|bat)shit|cocksuck|\\b(?:ass|dick)(?:hole|head|wipe)';
+/** Compounds and phrases, where even an ambiguous word offends. */
+const COMPOUNDS = [
+    'fuck',
+    'cocksuck',
+    '(?:bull|horse|dog|chicken|dip|ape|bat)shit',
+    '\\b(?:ass|dick)(?:hole|head|wipe)',
+    "(?:in the|['’]s|kiss|kick|smart)[ -]ass\\b",
+].join('|');
 
 function listedWords(): string[] {
     const words: string[] = [];
@@ -32,18 +38,18 @@ function listedWords(): string[] {
 }
 
 const SPARED = new Set([...wordsIn(PROPER_TERMS), ...wordsIn(AMBIGUOUS_WORDS)]);
-const OFFENSIVE_WORDS = [...listedWords().filter((word) => !SPARED.has(word)), ...wordsIn(MORE_SLURS)];
+const OFFENSIVE_WORDS = [...listedWords().filter((word) => !SPARED.has(word)), ...wordsIn(MORE_WORDS)];
 
 // The package's own matcher looks for disguised words, so it takes "feckless" and "trafficker" for obscenities.
 const OFFENSIVE = new RegExp(`\\b(?:${OFFENSIVE_WORDS.join('|')})${ENDINGS}\\b|${COMPOUNDS}`);
-const AMBIGUOUS = new RegExp(`^(?:${wordsIn(AMBIGUOUS_WORDS).join('|')})s?$`);
+const AMBIGUOUS = new RegExp(`\\b(?:${wordsIn(AMBIGUOUS_WORDS).join('|')})s?\\b`);
 
 /** Whether English text has a word that offends in its main sense. */
 export function hasOffensiveWord(text: string): boolean {
     return OFFENSIVE.test(text.toLowerCase());
 }
 
-/** Whether the word is innocent in its main sense and offensive in another. */
-export function isAmbiguousWord(word: string): boolean {
-    return AMBIGUOUS.test(word.toLowerCase());
+/** Whether English text has a word that is innocent in its main sense and offensive in another. */
+export function hasAmbiguousWord(text: string): boolean {
+    return AMBIGUOUS.test(text.toLowerCase());
 }
