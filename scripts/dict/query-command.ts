@@ -1,16 +1,13 @@
-import { existsSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-import { hasCurrentFormat } from '@/dictionary-file/schema';
 import { lookUp } from '@/lookup/look-up';
 import { suggest } from '@/lookup/suggest';
 import type { LookupSources } from '@/models/lookup';
-import type { SqlDatabase } from '@/models/sql';
 
 import { CommandError } from './command-error';
+import { openDictionary } from './open-dictionary';
 import { lookupFields, lookupText, rowsText } from './output';
 import { withBundled } from '../node/lookup-sources';
-import { openSqlite } from '../node/sqlite';
 
 // `dict lookup` and `dict suggest`: one answer a query.
 
@@ -30,23 +27,6 @@ const ANSWERS = {
     },
 };
 
-async function openDictionary(path: string): Promise<SqlDatabase> {
-    if (!existsSync(path)) {
-        throw new CommandError(`There is no file ${path}.`);
-    }
-    try {
-        const db = openSqlite(path, { readonly: true });
-        if (await hasCurrentFormat(db)) {
-            return db;
-        }
-    } catch {
-        // Not a database at all, which has the same cure.
-    }
-    throw new CommandError(
-        `${path} is damaged or was not made by "dict import". Convert the source file with that first.`,
-    );
-}
-
 /** Answers each of `queries`, or each line of standard input when there are none. */
 export async function queryCommand(
     command: keyof typeof ANSWERS,
@@ -54,7 +34,7 @@ export async function queryCommand(
     queries: string[],
     json: boolean,
 ): Promise<void> {
-    const sources = withBundled(await openDictionary(path));
+    const sources = withBundled(await openDictionary(path, json));
     for await (const query of queries.length > 0
         ? queries
         : createInterface({ input: process.stdin, crlfDelay: Infinity })) {

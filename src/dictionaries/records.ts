@@ -2,7 +2,7 @@ import { SAMPLE_ID, type Dictionary } from '@/models/dictionary';
 import type { BundledSample, DictionaryFolder } from '@/models/files';
 import type { KeyValueStore } from '@/models/key-value';
 import type { SqlDatabase } from '@/models/sql';
-import { forgetDictionary, loadDictionaries, saveDictionary } from '@/storage/dictionary-storage';
+import { forgetDictionary, saveDictionary } from '@/storage/dictionary-storage';
 
 // Keeps records and files in step. A record is saved before its file is made and forgotten after the
 // file is gone, so whenever the app is ended, each file on the disk has a record that says what to do.
@@ -47,8 +47,7 @@ export async function installSample({ folder, appDb, sample }: DeviceStorage, ol
 }
 
 /** Gives the dictionaries to list, after finishing whatever the last run of the app left half done. */
-export async function recoverRecords(storage: DeviceStorage): Promise<Dictionary[]> {
-    const saved = await loadDictionaries(storage.appDb);
+export async function recoverRecords(storage: DeviceStorage, saved: Dictionary[]): Promise<Dictionary[]> {
     const imports = saved
         .filter(({ id }) => id !== SAMPLE_ID)
         .map((record): Dictionary =>

@@ -11,10 +11,21 @@ export type ImportJob = { name: string } & (
     | { state: 'failed'; failure: ImportFailure }
 );
 
+/** Why a dictionary can't be searched yet: its file has an older format than the app's, or a newer one. */
+export type Upgrade =
+    | { state: 'waiting' }
+    | { state: 'running'; fraction: number }
+    | { state: 'failed'; failure: ImportFailure }
+    | { state: 'needsNewerApp' };
+
 /** Replaced whole on each change; the parts that did not change keep their identity. */
 export type StoreState = {
     /** The sample, then the ready and failed imports from oldest to newest. A running one is only in `job`. */
     dictionaries: Dictionary[];
+    /** By dictionary id. A dictionary of the current format has none. */
+    upgrades: Partial<Record<string, Upgrade>>;
+    /** The dictionaries that can be read now: ready, and of the current format. */
+    searchable: Dictionary[];
     active: Dictionary;
     /** The dictionary that searches use: the active one or, until that is upgraded, the sample. */
     answering: Dictionary;
@@ -27,12 +38,14 @@ export type DictionaryRead<Value> = { kind: 'read'; value: Value } | { kind: 'un
 export type DictionaryStore = {
     getState(): StoreState;
     subscribe(listener: () => void): () => void;
-    /** Runs `work` on a ready dictionary. A missing or damaged file gives `unreadable`. */
+    /** Runs `work` on a searchable dictionary. Any other, or a missing or damaged file, gives `unreadable`. */
     read<Value>(id: string, work: (sources: LookupSources) => Promise<Value>): Promise<DictionaryRead<Value>>;
     /** Makes a ready dictionary the active one. Rejects if the choice can't be saved. */
     activate(id: string): Promise<void>;
     /** Deletes a ready or failed import. Rejects if that can't be saved. */
     remove(id: string): Promise<void>;
+    /** Tries a failed upgrade again, without waiting for the next launch. */
+    retryUpgrade(id: string): void;
     /** Sets `job` at once and resolves when it has ended; never rejects. Ignored while a job runs. */
     importFile(file: PickedFile, expectedFormat: ImportFormat): Promise<void>;
     cancelImport(): void;
