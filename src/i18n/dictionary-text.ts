@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Dictionary } from '@/models/dictionary';
-import type { ImportJob } from '@/models/dictionary-store';
+import type { ImportJob, Upgrade } from '@/models/dictionary-store';
 import type { FolderLimits } from '@/models/files';
 import type { ImportFailure, ImportProgress } from '@/models/import';
 
@@ -20,6 +20,21 @@ export function nameOf(dictionary: Dictionary, t: TFunction): string {
 /** The name and the entry count. */
 export function summaryOf(dictionary: Dictionary, t: TFunction): string {
     return `${nameOf(dictionary, t)} · ${t('dictionaries.entries', { count: dictionary.entryCount })}`;
+}
+
+/** Why the sample answers in place of the active dictionary. */
+export function standInOf({ name }: Dictionary, upgrade: Upgrade, t: TFunction): string {
+    const percent = upgrade.state === 'running' ? Math.floor(upgrade.fraction * 100) : 0;
+    return t(`dictionaries.standIn.${upgrade.state === 'waiting' ? 'running' : upgrade.state}`, { name, percent });
+}
+
+/** How a dictionary's upgrade stands and, if it is stuck, the cure. */
+export function upgradeOf(upgrade: Upgrade, t: TFunction): string {
+    if (upgrade.state !== 'failed') {
+        return t(`dictionaries.upgrade.${upgrade.state}`);
+    }
+    const { reason } = upgrade.failure;
+    return t(`dictionaries.upgrade.${reason === 'diskFull' || reason === 'damaged' ? reason : 'failed'}`);
 }
 
 /** What a browser can hold. */
