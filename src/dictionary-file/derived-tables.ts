@@ -3,6 +3,7 @@ import { addCoreForms, buildCoreWords } from '@/dictionary-file/derived/core-wor
 import { buildCrowdedKeys } from '@/dictionary-file/derived/crowded-keys';
 import { buildNormalisedWords } from '@/dictionary-file/derived/normalised-words';
 import { buildPhoneticKeys } from '@/dictionary-file/derived/phonetic-keys';
+import { buildPhraseKeys } from '@/dictionary-file/derived/phrase-keys';
 import { buildWordForms } from '@/dictionary-file/derived/word-forms';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -20,6 +21,7 @@ const STEPS: Step[] = [
     buildChineseSenses,
     addCoreForms,
     buildPhoneticKeys,
+    buildPhraseKeys,
 ];
 
 /** Call it once the rows and their indexes are in. `onStep` may throw to cancel. */

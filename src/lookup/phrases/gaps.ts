@@ -1,0 +1,119 @@
+import type { Evidence } from '@/lookup/phrases/evidence';
+import type { Token } from '@/lookup/phrases/tokens';
+import { introducesNoun, isParticleOrPreposition, standsForNoun } from '@/lookup/phrases/word-classes';
+
+// The grammar of what may stand between two fixed words of a phrase.
+
+export type Gap = {
+    /** The text's words between the two. */
+    words: Token[];
+    /** The headword's words between them: articles and placeholders. */
+    expected: Token[];
+    /** The two fixed words, as the headword has them. */
+    left: Token;
+    right: Token;
+    /** Whether the left one is the phrase's first word and may be a verb in this text. */
+    afterVerb: boolean;
+    /** Whether that word's form shows that it is one. */
+    afterTensedVerb: boolean;
+    /** Whether the right one ends the phrase, and the text goes on with a noun that it may govern. */
+    governsNoun: boolean;
+};
+
+/** Verbs that take their meaning from the noun after them, which is often modified: "pay close attention". */
+const LIGHT_VERBS = new Set('make take give have do get pay keep put play set lose hold catch draw'.split(' '));
+
+const MAX_MODIFIERS = 2;
+
+const isPossessive = ({ text, wordClass }: Token): boolean => wordClass === 'possessive' || text.endsWith("'s");
+const isAdverb = ({ wordClass }: Token): boolean => wordClass === 'adverb';
+const isContent = ({ wordClass }: Token): boolean => wordClass === 'content';
+
+/** Whether the words may be one object, such as "it all" or "her old car", with any adverb or particle after it. */
+function isObject(words: Token[]): boolean {
+    const last = words.length - 1;
+    return words.every(({ text, wordClass }, place) => {
+        if (introducesNoun(wordClass)) {
+            const dangles = place === last && wordClass !== 'determiner' && text !== 'her';
+            return !dangles && (place === 0 || !isContent(words[place - 1]));
+        }
+        if (standsForNoun(wordClass)) {
+            return place === 0 || wordClass === 'placeholder' || text === 'one' || words[place - 1].text === 'of';
+        }
+        const joins = (text === 'of' || text === 'and' || text === 'but') && place > 0 && place < last;
+        return joins || wordClass === 'content' || wordClass === 'adverb' || (text === 'back' && place > 0);
+    });
+}
+
+/** Whether the words may stand before a noun or an adjective: "an important", "very". */
+function areModifiers(words: Token[]): boolean {
+    const first = words.findIndex(({ wordClass }) => !introducesNoun(wordClass));
+    const modifiers = first < 0 ? [] : words.slice(first);
+    return modifiers.filter(isContent).length <= MAX_MODIFIERS && modifiers.every((w) => isContent(w) || isAdverb(w));
+}
+
+/** Whether a verb may be parted from the rest of its phrase by this object. */
+function allowsObject({ words, right, afterVerb, afterTensedVerb, governsNoun, left }: Gap): boolean {
+    if (!afterVerb || !isObject(words)) {
+        return false;
+    }
+    const isPronoun = words.length === 1 && !isContent(words[0]);
+    if (!isParticleOrPreposition(right.wordClass)) {
+        return isPronoun || (words.some(isContent) && (afterTensedVerb || LIGHT_VERBS.has(left.text)));
+    }
+    // In "read the book in the garden", "in" belongs to the garden.
+    return !governsNoun || (right.wordClass === 'particle' && isPronoun);
+}
+
+/** Whether the words may be added inside a phrase whose headword has no placeholder for them. */
+function allowsInsertion(gap: Gap): boolean {
+    const { words, expected, left, right } = gap;
+    if (words.every(isAdverb)) {
+        return gap.afterVerb || !isContent(left);
+    }
+    if (left.wordClass === 'be') {
+        return words.every((word) => isAdverb(word) || word.wordClass === 'subject' || word.wordClass === 'pronoun');
+    }
+    if (isContent(right) && areModifiers(words)) {
+        const hasDeterminer = introducesNoun(words[0].wordClass);
+        // "in the time" is not "in time", but "put me at my ease" is "put at ease".
+        const afterPreposition = isParticleOrPreposition(left.wordClass) && (!hasDeterminer || isPossessive(words[0]));
+        const afterVerb = gap.afterVerb && (hasDeterminer || gap.afterTensedVerb || LIGHT_VERBS.has(left.text));
+        return expected.length > 0 || afterPreposition || afterVerb;
+    }
+    return allowsObject(gap);
+}
+
+/** Whether the text's word does for the headword's article, possessive or reflexive. */
+export function fills(variable: Token, word: Token): boolean {
+    if (variable.wordClass === 'article') {
+        return word.wordClass === 'article' && (variable.text === 'the') === (word.text === 'the');
+    }
+    return variable.wordClass === 'possessive' ? isPossessive(word) : word.wordClass === variable.wordClass;
+}
+
+/** Adds what the gap shows to the evidence. False when English does not allow it. */
+export function weighGap(gap: Gap, evidence: Evidence): boolean {
+    const takesObject = gap.expected.some(({ wordClass }) => wordClass === 'placeholder');
+    let { words } = gap;
+    for (const variable of gap.expected.filter(({ wordClass }) => wordClass !== 'placeholder')) {
+        // After an object, the variable word is the last that fits: "give the man the slip".
+        const fitting = words.filter((word) => fills(variable, word));
+        const kept = fitting[takesObject ? fitting.length - 1 : 0];
+        if (!kept && variable.wordClass === 'reflexive') {
+            return false;
+        }
+        evidence[kept ? 'variableKept' : 'variableLost']++;
+        words = words.filter((word) => word !== kept);
+    }
+    evidence.gapWord += words.length;
+    if (words.length === 0) {
+        evidence.objectLost += Number(takesObject);
+        return true;
+    }
+    evidence[takesObject ? 'objectFilled' : 'insertion']++;
+    if (takesObject) {
+        return isObject(words) && (gap.afterVerb || !isContent(gap.left) || !isContent(gap.right));
+    }
+    return allowsInsertion({ ...gap, words });
+}

@@ -1,0 +1,42 @@
+import { unaccent } from '@/dictionary-file/keys';
+import { classOf, type WordClass } from '@/lookup/phrases/word-classes';
+
+// Splits a text, or a headword, into words with their classes.
+
+export type Token = {
+    text: string;
+    wordClass: WordClass;
+    /** Counts up at each comma, full stop or the like. */
+    clause: number;
+};
+
+/** A word with its inner apostrophes, an ellipsis, or a mark that ends a clause. */
+const PIECE = /[a-z0-9]+(?:'[a-z]+)*|\.{2,}|[.,;:!?—]/g;
+const ABBREVIATION_STOP = /\b(sb|sth|mr|mrs|ms|dr|st|prof)\.(?!\.)/g;
+const STARTS_WORD = /^[a-z0-9]/;
+
+/** The words of the text, lowercase. An ellipsis stands for anything, as "sth" does. */
+export function tokenise(text: string): Token[] {
+    const tokens: Token[] = [];
+    let clause = 0;
+    for (const piece of unaccent(text).replace(ABBREVIATION_STOP, '$1').match(PIECE) ?? []) {
+        if (STARTS_WORD.test(piece)) {
+            tokens.push({ text: piece, wordClass: classOf(piece), clause });
+        } else if (piece.length > 1) {
+            tokens.push({ text: '...', wordClass: 'placeholder', clause });
+        } else {
+            clause++;
+        }
+    }
+    return tokens;
+}
+
+/** Whether a phrase key leaves the token out. */
+export function isVariable({ wordClass }: Token): boolean {
+    return (
+        wordClass === 'article' ||
+        wordClass === 'possessive' ||
+        wordClass === 'reflexive' ||
+        wordClass === 'placeholder'
+    );
+}
