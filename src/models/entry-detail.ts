@@ -41,7 +41,22 @@ export type Sense = { part: PartOfSpeech | null; field: string | null; text: str
 /** A share of the word's use. `part` is null for an unknown code, which is shown as `label`. */
 export type PartShare = { part: PartOfSpeech | null; label: string; percent: number };
 
-export type WordForm = { kind: FormKind; word: string };
+/** A row of the forms table. It is no link when it is the headword itself, or when looking it up finds nothing. */
+export type WordForm = { kind: FormKind; word: string; isLink: boolean };
+
+/**
+ * Where a base stands against the entry's own meaning: `before` for a mere inflection ("encountered"), `after` for
+ * a word in its own right ("building"), and a `footnote` for an unlikely reading ("number" as a form of "numb").
+ */
+export type BasePlacement = 'before' | 'after' | 'footnote';
+
+/** A word that the entry is a form of, with its own phonetic, marks and meaning. */
+export type BaseForm = Glossed &
+    Pick<EntryDetail, 'phonetic' | 'stars' | 'oxford' | 'tags' | 'chinese'> & {
+        /** What the entry is of this base, in the order of the forms table. Never `lemma`; empty when unknown. */
+        kinds: FormKind[];
+        placement: BasePlacement;
+    };
 
 /** An entry ready to show: a missing field is null, zero, false or an empty list. */
 export type EntryDetail = {
@@ -61,6 +76,6 @@ export type EntryDetail = {
     forms: WordForm[];
     /** Other headwords with the same strip key. */
     spellings: Glossed[];
-    /** The words that this one is a form of. */
-    bases: Glossed[];
+    /** The words that this one is a form of, likeliest first. */
+    bases: BaseForm[];
 };

@@ -1,7 +1,8 @@
-import { parseForms } from '@/dictionary-file/exchange';
+import { toIpa } from '@/lookup/entry/phonetic';
 import { chineseSenses, englishSenses } from '@/lookup/entry/senses';
 import type { Entry } from '@/models/entry';
-import type { EntryDetail, PartOfSpeech, PartShare } from '@/models/entry-detail';
+import type { BaseForm, EntryDetail, PartOfSpeech, PartShare } from '@/models/entry-detail';
+import type { Glossed } from '@/models/glossed';
 
 // Makes a stored row ready to show.
 
@@ -24,17 +25,6 @@ const SHARE_PARTS = new Map<string, PartOfSpeech>([
     ['x', 'negation'],
 ]);
 
-/** ECDICT writes four IPA letters with Cyrillic, Greek or ASCII stand-ins. */
-function toIpa(phonetic: string): string {
-    return phonetic
-        .trim()
-        .replace(/^\/([^/]*)\/$|^\[([^[\]]*)\]$/, '$1$2')
-        .replace(/\u04d9/g, 'ə')
-        .replace(/[\u0454\u03b5]/g, 'ɛ')
-        .replace(/\^/g, 'ɡ')
-        .replace(/\\+/g, 'ɜ');
-}
-
 function parseShares(pos: string): PartShare[] {
     return pos.split('/').flatMap((pair) => {
         const [, label, percent] = /^([^:\s]+) *: *(\d+(?:\.\d+)?)%?$/.exec(pair.trim()) ?? [];
@@ -42,19 +32,28 @@ function parseShares(pos: string): PartShare[] {
     });
 }
 
-/** What the row itself says, as the entry screen shows it. */
-export function describeEntry(entry: Entry): Omit<EntryDetail, 'spellings' | 'bases'> {
-    const chinese = chineseSenses(entry.translation);
+/** The columns that an entry and its bases both show. */
+export type HeadColumns = Pick<Entry, 'phonetic' | 'collins' | 'oxford' | 'tag' | 'translation'>;
+
+/** The phonetic, marks and Chinese meaning of a row. */
+export function describeHead(row: HeadColumns): Omit<BaseForm, keyof Glossed | 'kinds' | 'placement'> {
     return {
+        phonetic: toIpa(row.phonetic ?? '') || null,
+        stars: Math.min(Math.max(row.collins ?? 0, 0), MAX_STARS),
+        oxford: (row.oxford ?? 0) > 0,
+        tags: [...new Set(row.tag?.match(/\S+/g))],
+        chinese: chineseSenses(row.translation),
+    };
+}
+
+/** What the row says without reference to other rows, as the entry screen shows it. */
+export function describeEntry(entry: Entry): Omit<EntryDetail, 'forms' | 'spellings' | 'bases'> {
+    const head = describeHead(entry);
+    return {
+        ...head,
         word: entry.word,
-        phonetic: toIpa(entry.phonetic ?? '') || null,
         shares: parseShares(entry.pos ?? ''),
-        stars: Math.min(Math.max(entry.collins ?? 0, 0), MAX_STARS),
-        oxford: (entry.oxford ?? 0) > 0,
-        tags: [...new Set(entry.tag?.match(/\S+/g))],
         translation: entry.translation ?? '',
-        chinese,
-        english: englishSenses(entry.definition, chinese),
-        forms: parseForms(entry.word, entry.exchange),
+        english: englishSenses(entry.definition, head.chinese),
     };
 }

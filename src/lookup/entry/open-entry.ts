@@ -1,23 +1,18 @@
+import { normalise } from '@/dictionary-file/keys';
 import { RARE_RANK } from '@/dictionary-file/ranks';
-import { type Base, findBases } from '@/lookup/entry/base-forms';
-import { describeEntry } from '@/lookup/entry/entry-detail';
+import { baseCandidates, slotsOf } from '@/lookup/entry/base-candidates';
+import { type Base, chooseBases } from '@/lookup/entry/base-forms';
+import { describeEntry, describeHead } from '@/lookup/entry/entry-detail';
+import { findLinks } from '@/lookup/entry/links';
+import { placeBase } from '@/lookup/entry/placement';
+import { glossOf } from '@/lookup/entry/senses';
+import { listForms } from '@/lookup/entry/word-forms';
 import type { Match } from '@/lookup/matches';
-import { listOf, type MeaningRow, toList } from '@/lookup/rows';
+import { listOf, toList } from '@/lookup/rows';
 import { findFrequentNeighbours } from '@/lookup/spelling/frequent-neighbours';
-import type { WordForm } from '@/models/entry-detail';
 import type { LookupResult, LookupSources } from '@/models/lookup';
 
-// An exact hit: the entry, its other spellings and bases, and chips if it may be a slip for a commoner word.
-
-/** A row's lemma is taken for a mistake when another base is this many times as frequent. */
-const WRONG_LEMMA_RATIO = 100;
-
-/** Some rows name the wrong lemma: "does" names "doe", although "do" lists it. */
-function mendLemma(form: WordForm, bases: Base[]): WordForm {
-    const named = bases.find(({ word }) => word === form.word);
-    const outranked = named && (bases[0].rank ?? Infinity) * WRONG_LEMMA_RATIO < (named.rank ?? Infinity);
-    return form.kind === 'lemma' && outranked ? { ...form, word: bases[0].word } : form;
-}
+// An exact hit: the entry, its other spellings and bases, and guesses if something else may have been meant.
 
 /** A rare word, and not a form of a common one. Affixes, phrases and abbreviations with dots are typed on purpose. */
 function mayBeSlip({ word, sw, marked, corpusRank }: Match, bases: Base[]): boolean {
@@ -25,23 +20,32 @@ function mayBeSlip({ word, sw, marked, corpusRank }: Match, bases: Base[]): bool
     return word.toLowerCase() === sw && !marked && !common(corpusRank) && !bases.some(({ rank }) => common(rank));
 }
 
-/** The result for an exact hit, in at most two statements. `others` may hold the hit itself. */
+/** The result for an exact hit, in at most two statements. `typed` keeps its case, and `others` may hold the hit. */
 export async function openEntry(
     { dictionary: db }: LookupSources,
-    query: string,
+    typed: string,
     hit: Match,
-    others: MeaningRow[],
+    others: Match[],
 ): Promise<LookupResult> {
-    const bases = await findBases(db, hit);
-    const guesses = mayBeSlip(hit, bases)
+    const candidates = baseCandidates(hit);
+    const links = await findLinks(db, hit, slotsOf(hit.word), [hit.word, ...candidates.map(({ word }) => word)]);
+    const chosen = chooseBases(hit.word, candidates, links);
+    const guesses = mayBeSlip(hit, chosen)
         ? await listOf(db, await findFrequentNeighbours(db, hit.sw, hit.corpusRank))
         : [];
-    const detail = describeEntry(hit);
+    const own = links.rows.find(({ word }) => word === hit.word) ?? { word: hit.word, rank: null };
+    const bases = chosen.map((base) => ({
+        word: base.word,
+        gloss: glossOf(base.meaning),
+        ...describeHead(base),
+        kinds: base.kinds,
+        placement: placeBase(base, own, typed, chosen[0]),
+    }));
     const entry = {
-        ...detail,
-        forms: detail.forms.map((form) => mendLemma(form, bases)),
+        ...describeEntry(hit),
+        forms: listForms(hit.word, links.pairs, bases),
         spellings: toList(others.filter(({ word }) => word !== hit.word)),
-        bases: toList(bases),
+        bases,
     };
-    return { query, guesses, kind: 'exact', entry };
+    return { query: normalise(typed), guesses, kind: 'exact', entry };
 }
