@@ -1,15 +1,6 @@
 import { createHash } from 'node:crypto';
-import {
-    existsSync,
-    mkdirSync,
-    mkdtempSync,
-    readdirSync,
-    readFileSync,
-    renameSync,
-    rmSync,
-    writeFileSync,
-} from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join, relative, resolve } from 'node:path';
 
 import { runImport } from '@/importing/import-job';
 
@@ -25,9 +16,6 @@ export type SampleInputs = { ecdict: string; cedict: string };
 
 const ROOT = resolve(__dirname, '../..');
 
-/** The code that decides the sample's bytes. */
-const CODE_FOLDERS = ['src/dictionary-file', 'src/importing', 'scripts/sample'];
-
 function hashOf(paths: string[]): string {
     return paths
         .reduce((hash, path) => hash.update(readFileSync(path)), createHash('sha256'))
@@ -35,13 +23,10 @@ function hashOf(paths: string[]): string {
         .slice(0, 16);
 }
 
+/** What decides the sample's bytes besides its inputs: the project's modules that are loaded, and its packages. */
 function codeFiles(): string[] {
-    return CODE_FOLDERS.flatMap((folder) =>
-        readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' })
-            .filter((name) => /(?<!\.test)\.ts$/.test(name))
-            .sort()
-            .map((name) => join(ROOT, folder, name)),
-    );
+    const modules = Object.keys(require.cache).filter((path) => !relative(ROOT, path).includes('node_modules'));
+    return [...modules.sort(), join(ROOT, 'package-lock.json')];
 }
 
 async function convert(source: string, folder: string, fileName: string): Promise<number> {
