@@ -5,6 +5,7 @@ import { join, relative, resolve } from 'node:path';
 import { runImport } from '@/importing/import-job';
 
 import { addCedict } from './cedict';
+import { addCommonPhrases, everydayPhrases } from './everyday-phrases';
 import { writeSampleRows } from './sample-rows';
 import { fileAt, folderAt } from '../node/files';
 import { openSqlite } from '../node/sqlite';
@@ -15,6 +16,9 @@ import { openSqlite } from '../node/sqlite';
 export type SampleInputs = { ecdict: string; cedict: string };
 
 const ROOT = resolve(__dirname, '../..');
+
+/** With the common words, this keeps the sample just under a tenth of ECDICT's entries. */
+const PHRASE_COUNT = 19_000;
 
 function hashOf(paths: string[]): string {
     return paths
@@ -47,10 +51,15 @@ async function convert(source: string, folder: string, fileName: string): Promis
 /** Builds the sample in the `work` folder, and gives its number of entries. */
 async function build({ ecdict, cedict }: SampleInputs, work: string): Promise<number> {
     await convert(ecdict, work, 'all.db');
-    await writeSampleRows(join(work, 'all.db'), join(work, 'chosen.db'));
+    const full = openSqlite(join(work, 'all.db'));
+    const phrases = await everydayPhrases(full, cedict, PHRASE_COUNT);
+    await writeSampleRows(full, phrases, join(work, 'chosen.db'));
+    await full.close();
+
     const entryCount = await convert(join(work, 'chosen.db'), work, 'sample.db');
     const db = openSqlite(join(work, 'sample.db'));
     await addCedict(db, cedict);
+    await addCommonPhrases(db, phrases);
     await db.exec('VACUUM');
     await db.close();
     return entryCount;
