@@ -54,6 +54,6 @@ export async function openDictionaryStore(storage: DeviceStorage): Promise<Dicti
         },
         remove,
         retryUpgrade: upgrader.retry,
-        ...createImporter(storage, state),
+        ...createImporter(storage, state, remove),
     };
 }

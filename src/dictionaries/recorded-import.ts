@@ -1,8 +1,6 @@
 import { newRecord, tidyAway, type DeviceStorage } from '@/dictionaries/records';
-import { runImport } from '@/importing/import-job';
-import type { ImportWatcher } from '@/importing/tracker';
+import { runImport, type ImportRequest } from '@/importing/import-job';
 import type { Dictionary } from '@/models/dictionary';
-import type { PickedFile } from '@/models/files';
 import type { ImportFormat, ImportOutcome } from '@/models/import';
 import { saveDictionary } from '@/storage/dictionary-storage';
 
@@ -18,7 +16,8 @@ export type RecordedImport = {
 /** Imports a file as a new dictionary. Never rejects. */
 export async function importAsDictionary(
     storage: DeviceStorage,
-    request: ImportWatcher & { file: PickedFile; expectedFormat: ImportFormat },
+    name: string,
+    request: Omit<ImportRequest, 'folder' | 'fileName' | 'onStart' | 'publish'>,
 ): Promise<RecordedImport> {
     const id = `${Date.now().toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
     const filePath = `${id}.db`;
@@ -27,15 +26,14 @@ export async function importAsDictionary(
         await saveDictionary(storage.appDb, record);
         saved.record = record;
     }
-    const draft = (sourceType: ImportFormat): Dictionary =>
-        newRecord({ id, name: request.file.name, sourceType, filePath });
+    const draft = (sourceType: ImportFormat): Dictionary => newRecord({ id, name, sourceType, filePath });
 
     const outcome = await runImport({
         ...request,
         folder: storage.folder,
         fileName: filePath,
         onStart: (format) => save(draft(format)),
-        publish: ({ format, entries }) => save({ ...draft(format), entryCount: entries, status: 'ready' }),
+        publish: (summary) => save({ ...draft(summary.format), entryCount: summary.entries, status: 'ready', summary }),
     });
     if (outcome.kind === 'imported' || !saved.record) {
         return { id, outcome, listed: saved.record };

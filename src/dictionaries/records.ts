@@ -16,7 +16,14 @@ export type DeviceStorage = {
 
 /** A record for a file that is about to be made. */
 export function newRecord(fields: Pick<Dictionary, 'id' | 'name' | 'sourceType' | 'filePath'>): Dictionary {
-    return { ...fields, entryCount: 0, importedAt: new Date().toISOString(), status: 'importing', failure: null };
+    return {
+        ...fields,
+        entryCount: 0,
+        importedAt: new Date().toISOString(),
+        status: 'importing',
+        failure: null,
+        summary: null,
+    };
 }
 
 /**

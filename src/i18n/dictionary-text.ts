@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Dictionary } from '@/models/dictionary';
 import type { ImportJob, Upgrade } from '@/models/dictionary-store';
 import type { FolderLimits } from '@/models/files';
-import type { ImportFailure, ImportProgress } from '@/models/import';
+import type { IgnoredColumn, ImportFailure, ImportProgress, SkippedRows } from '@/models/import';
 
 // Dictionaries and imports, put into words.
 
@@ -11,6 +11,10 @@ export type RunningJob = Extract<ImportJob, { state: 'running' }>;
 
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
+const MINUTE_SECONDS = 60;
+
+/** An estimate is not good to the second, so under a minute it is rounded up to a multiple of this. */
+const TIME_LEFT_STEP_SECONDS = 5;
 
 /** The file's name, or the sample's name in the interface's language. */
 export function nameOf(dictionary: Dictionary, t: TFunction): string {
@@ -20,6 +24,12 @@ export function nameOf(dictionary: Dictionary, t: TFunction): string {
 /** The name and the entry count. */
 export function summaryOf(dictionary: Dictionary, t: TFunction): string {
     return `${nameOf(dictionary, t)} · ${t('dictionaries.entries', { count: dictionary.entryCount })}`;
+}
+
+/** Where the dictionary came from, and when. An import has its time too, which tells two of one day apart. */
+export function originOf({ sourceType, importedAt }: Dictionary, t: TFunction): string {
+    const when = t(sourceType === 'sample' ? 'dictionaries.date' : 'dictionaries.time', { date: new Date(importedAt) });
+    return `${t(`dictionaries.source.${sourceType}`)} · ${when}`;
 }
 
 /** Why the sample answers in place of the active dictionary. */
@@ -68,4 +78,38 @@ function sizeOf(bytes: number, t: TFunction): string {
 export function bytesOf({ bytes, totalBytes }: ImportProgress, t: TFunction): string {
     const done = sizeOf(bytes, t);
     return totalBytes === null ? done : t('job.share', { done, total: sizeOf(totalBytes, t) });
+}
+
+/** About how long the import will still take. */
+export function timeLeftOf({ secondsLeft }: ImportProgress, t: TFunction): string {
+    if (secondsLeft === null) {
+        return t('job.estimating');
+    }
+    const seconds = Math.max(1, Math.ceil(secondsLeft / TIME_LEFT_STEP_SECONDS)) * TIME_LEFT_STEP_SECONDS;
+    return seconds < MINUTE_SECONDS
+        ? t('job.seconds', { value: seconds })
+        : t('job.minutes', { value: Math.round(seconds / MINUTE_SECONDS) });
+}
+
+/** The first few words among rows that were skipped for one reason and, on a line of its own, where they start. */
+export function skippedRowsOf({ words, count, first }: SkippedRows, t: TFunction): string {
+    const named = words.join(t('job.separator')) + (count > words.length ? '…' : '');
+    const place = t('importing.firstRow', { first });
+    return words.length > 0 ? `${named}\n${place}` : place;
+}
+
+/** The columns that an import left out, by name or else by number. */
+export function ignoredColumnsOf(columns: IgnoredColumn[], t: TFunction): string {
+    return columns.map(({ name, number }) => name || t('importing.unnamedColumn', { number })).join(t('job.separator'));
+}
+
+/** The start of a cell, on one line. A cell may hold many thousands of characters. */
+export function excerptOf(cell: string, length: number): string {
+    const characters = Array.from(
+        cell
+            .replace(/(\\n|\s)+/g, ' ')
+            .trim()
+            .slice(0, 2 * length + 1),
+    );
+    return characters.slice(0, length).join('') + (characters.length > length ? '…' : '');
 }

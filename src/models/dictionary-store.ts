@@ -1,14 +1,26 @@
 import type { Dictionary } from '@/models/dictionary';
 import type { PickedFile } from '@/models/files';
-import type { ImportFailure, ImportFormat, ImportProgress, ImportSummary } from '@/models/import';
+import type {
+    CsvChoices,
+    CsvColumns,
+    CsvEncoding,
+    CsvPreview,
+    ImportFailure,
+    ImportFormat,
+    ImportProgress,
+    ImportSummary,
+} from '@/models/import';
 import type { LookupSources } from '@/models/lookup';
 
 // The dictionary store: the installed dictionaries, the active one and the one import job, as the screens see them.
 
+/** The first rows of a file that waits for the user's choices. `columns` are the likely ones, or those last tried. */
+export type ListPreview = Pick<CsvPreview, 'rows' | 'decodes'> & { encoding: CsvEncoding; columns: CsvColumns };
+
 export type ImportJob = { name: string } & (
     | { state: 'running'; progress: ImportProgress; cancelling: boolean }
     | { state: 'imported'; dictionaryId: string; summary: ImportSummary }
-    | { state: 'failed'; failure: ImportFailure }
+    | { state: 'failed'; failure: ImportFailure; preview: ListPreview | null }
 );
 
 /** Why a dictionary can't be searched yet: its file has an older format than the app's, or a newer one. */
@@ -35,7 +47,20 @@ export type StoreState = {
 
 export type DictionaryRead<Value> = { kind: 'read'; value: Value } | { kind: 'unreadable' };
 
-export type DictionaryStore = {
+/** None of these rejects. */
+export type ImportActions = {
+    /** Sets `job` at once and resolves when it has ended. Ignored while a job runs. The store releases the file. */
+    importFile(file: PickedFile, expectedFormat: ImportFormat): Promise<void>;
+    cancelImport(): void;
+    /** Shows the previewed file in another encoding. */
+    previewAs(encoding: CsvEncoding): Promise<void>;
+    /** Starts the job again on the previewed file. */
+    importPreviewed(choices: CsvChoices): Promise<void>;
+    /** Ends the preview, if there is one, and releases its file. */
+    closePreview(): Promise<void>;
+};
+
+export type DictionaryStore = ImportActions & {
     getState(): StoreState;
     subscribe(listener: () => void): () => void;
     /** Runs `work` on a searchable dictionary. Any other, or a missing or damaged file, gives `unreadable`. */
@@ -46,7 +71,4 @@ export type DictionaryStore = {
     remove(id: string): Promise<void>;
     /** Tries a failed upgrade again, without waiting for the next launch. */
     retryUpgrade(id: string): void;
-    /** Sets `job` at once and resolves when it has ended; never rejects. Ignored while a job runs. */
-    importFile(file: PickedFile, expectedFormat: ImportFormat): Promise<void>;
-    cancelImport(): void;
 };

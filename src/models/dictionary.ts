@@ -1,4 +1,4 @@
-import type { ImportFailure, ImportFormat } from '@/models/import';
+import type { ImportFailure, ImportFormat, ImportSummary } from '@/models/import';
 
 // The record of an installed dictionary.
 
@@ -9,7 +9,7 @@ type DictionaryStatus = 'importing' | 'ready' | 'failed' | 'deleting';
 
 export type Dictionary = {
     id: string;
-    /** The imported file's name. The sample's is empty: the interface names it in its own language. */
+    /** The imported file's name, numbered if it was taken. The sample's is empty: the interface names it in its own language. */
     name: string;
     sourceType: 'sample' | ImportFormat;
     /** A file name within the dictionaries folder. */
@@ -20,6 +20,8 @@ export type Dictionary = {
     status: DictionaryStatus;
     /** Why the import failed, kept as data so that it reads in the current language. */
     failure: ImportFailure | null;
+    /** How the import went. Null for the sample, and for what release 1.0 imported. */
+    summary: ImportSummary | null;
 };
 
 /** ECDICT's CSV has about 770,000 entries; its sample, exam lists and people's own lists have far fewer. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 
 import DictionaryCard from '@/components/dictionaries/DictionaryCard';
 import DownloadGuide from '@/components/dictionaries/DownloadGuide';
@@ -15,7 +15,7 @@ import { useServices } from '@/context/services-context';
 import { useConfirmation } from '@/hooks/use-confirmation';
 import { useDictionaries } from '@/hooks/use-dictionaries';
 import { limitsOf } from '@/i18n/dictionary-text';
-import type { Dictionary } from '@/models/dictionary';
+import { isFullDictionary, type Dictionary } from '@/models/dictionary';
 import type { ImportFormat } from '@/models/import';
 import type { ScreenProps } from '@/screens/routes';
 
@@ -30,26 +30,21 @@ function RunningImport({ onPress }: { onPress(): void }): ReactNode {
 /** The Dictionaries screen. */
 export default function DictionariesScreen({ navigation }: ScreenProps<'Dictionaries'>): ReactNode {
     const { t } = useTranslation();
-    const { dictionaryStore, pickFile, limits } = useServices();
+    const { dictionaryStore, pickFile, limits, dictionaryUrl } = useServices();
     const notify = useNotify();
     const confirm = useConfirmation();
     const dictionaries = useDictionaries((state) => state.dictionaries);
+    const upgrades = useDictionaries((state) => state.upgrades);
     const activeId = useDictionaries((state) => state.active.id);
     const jobState = useDictionaries((state) => state.job?.state);
     const isRunning = jobState === 'running';
-    const hasImport = dictionaries.some(({ sourceType, status }) => sourceType !== 'sample' && status !== 'failed');
     const openImport = (): void => navigation.navigate('Import');
 
     async function startImport(expectedFormat: ImportFormat): Promise<void> {
-        const file = await pickFile();
-        if (!file) {
-            return;
-        }
-        const ended = dictionaryStore.importFile(file, expectedFormat);
-        openImport();
-        await ended;
-        if (navigation.getState().routes.at(-1)?.name !== 'Import') {
-            notify(dictionaryStore.getState().job?.state === 'imported' ? 'importReady' : 'importFailed');
+        const file = await pickFile().catch(() => notify('fileNotPicked'));
+        if (file) {
+            void dictionaryStore.importFile(file, expectedFormat);
+            openImport();
         }
     }
 
@@ -73,10 +68,12 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                             <DictionaryCard
                                 key={dictionary.id}
                                 dictionary={dictionary}
+                                upgrade={upgrades[dictionary.id]}
                                 isActive={dictionary.id === activeId}
                                 onActivate={() =>
                                     dictionaryStore.activate(dictionary.id).catch(() => notify('notActivated'))
                                 }
+                                onRetry={() => dictionaryStore.retryUpgrade(dictionary.id)}
                                 onDelete={() => askToDelete(dictionary)}
                             />
                         ))}
@@ -85,6 +82,7 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                 </View>
             </TitledBlock>
             <TitledBlock title={t('dictionaries.add')} footnote={limits && limitsOf(limits, t)}>
+                <Text className="px-1 text-caption text-ink-soft">{t('dictionaries.ownList')}</Text>
                 <View className="gap-2.5">
                     {(['csv', 'sqlite'] as const).map((format) => (
                         <Button
@@ -103,7 +101,7 @@ export default function DictionariesScreen({ navigation }: ScreenProps<'Dictiona
                     ) : null}
                 </View>
             </TitledBlock>
-            {hasImport || isRunning ? null : <DownloadGuide />}
+            {dictionaries.some(isFullDictionary) ? null : <DownloadGuide url={dictionaryUrl} />}
         </Page>
     );
 }

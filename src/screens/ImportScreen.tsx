@@ -1,42 +1,21 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
+import ImportFailed from '@/components/dictionaries/ImportFailed';
+import ImportFigures from '@/components/dictionaries/ImportFigures';
 import ImportProgressPanel from '@/components/dictionaries/ImportProgressPanel';
-import ImportSummaryPanel from '@/components/dictionaries/ImportSummaryPanel';
+import PreviewPanel from '@/components/dictionaries/PreviewPanel';
 import Button from '@/components/ui/Button';
-import Card from '@/components/ui/Card';
 import Message from '@/components/ui/Message';
 import Page from '@/components/ui/Page';
 import { useNotify } from '@/context/notice-context';
 import { useServices } from '@/context/services-context';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import { useDictionaries } from '@/hooks/use-dictionaries';
-import { reasonOf } from '@/i18n/dictionary-text';
-import type { ImportFailure } from '@/models/import';
 import type { ScreenProps } from '@/screens/routes';
 
-// The import's progress, then its end. The job lives in the dictionary store, so it goes on when this screen is left.
-
-function ImportFailed({ name, failure }: { name: string; failure: ImportFailure }): ReactNode {
-    const { t } = useTranslation();
-    const reason = reasonOf(failure, t);
-    useAnnouncement(reason);
-    if (failure.reason === 'cancelled') {
-        return <Message isSilent icon="block" title={reason} help={t('job.untouched')} />;
-    }
-    return (
-        <>
-            <Message isSilent icon="error-outline" tone="danger" title={t('job.failed')} help={name} />
-            <Card>
-                <Text selectable role="alert" className="text-title text-ink">
-                    {reason}
-                </Text>
-                <Text className="text-caption text-ink-quiet">{t('job.untouched')}</Text>
-            </Card>
-        </>
-    );
-}
+// The import's progress, then its end or a preview. The job lives in the dictionary store, so it goes on when
+// this screen is left.
 
 /** The import screen. */
 export default function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
@@ -45,6 +24,11 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
     const notify = useNotify();
     const job = useDictionaries((state) => state.job);
     const dictionaries = useDictionaries((state) => state.dictionaries);
+    const leave = (): void => navigation.popTo('Dictionaries');
+    useEffect(
+        () => navigation.addListener('beforeRemove', () => void dictionaryStore.closePreview()),
+        [navigation, dictionaryStore],
+    );
 
     if (!job) {
         return null;
@@ -53,6 +37,19 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
         return (
             <Page key="running">
                 <ImportProgressPanel job={job} onCancel={() => dictionaryStore.cancelImport()} />
+            </Page>
+        );
+    }
+    if (job.state === 'failed' && job.preview) {
+        return (
+            <Page key="preview">
+                <ImportFailed job={job} />
+                <PreviewPanel
+                    preview={job.preview}
+                    onEncoding={dictionaryStore.previewAs}
+                    onConfirm={dictionaryStore.importPreviewed}
+                    onLeave={leave}
+                />
             </Page>
         );
     }
@@ -68,15 +65,18 @@ export default function ImportScreen({ navigation }: ScreenProps<'Import'>): Rea
     return (
         <Page>
             {job.state === 'imported' ? (
-                <ImportSummaryPanel name={job.name} summary={job.summary} />
+                <>
+                    <Message icon="check" tone="brand" title={t('job.imported')} help={job.name} />
+                    <ImportFigures summary={job.summary} />
+                </>
             ) : (
-                <ImportFailed name={job.name} failure={job.failure} />
+                <ImportFailed job={job} />
             )}
             <View className="gap-2.5">
                 {imported ? (
                     <Button variant="filled" label={t('job.use')} onPress={() => activate(imported.id)} />
                 ) : null}
-                <Button label={t('job.leave')} onPress={() => navigation.popTo('Dictionaries')} />
+                <Button label={t('job.leave')} onPress={leave} />
             </View>
         </Page>
     );

@@ -9,6 +9,7 @@ const MIGRATIONS = [
         entryCount INTEGER NOT NULL, importedAt TEXT NOT NULL, status TEXT NOT NULL, failure TEXT
     );
     CREATE TABLE ai_note (word TEXT PRIMARY KEY, text TEXT NOT NULL, model TEXT NOT NULL, createdAt TEXT NOT NULL);`,
+    'ALTER TABLE dictionary ADD COLUMN summary TEXT;',
 ];
 
 /** Brings the app database up to the current version, one transaction a step. */

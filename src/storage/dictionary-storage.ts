@@ -3,23 +3,27 @@ import type { SqlDatabase } from '@/models/sql';
 
 // The records of installed dictionaries, in the app database.
 
-type Row = Omit<Dictionary, 'failure'> & { failure: string | null };
+type StoredDictionary = Omit<Dictionary, 'failure' | 'summary'> & Record<'failure' | 'summary', string | null>;
+
+const toJson = (value: object | null): string | null => value && JSON.stringify(value);
+const fromJson = <Value>(json: string | null): Value | null => (json === null ? null : JSON.parse(json));
 
 /** Every record, whatever its status, in the order of their first saving. */
 export async function loadDictionaries(appDb: SqlDatabase): Promise<Dictionary[]> {
-    const rows = await appDb.all<Row>('SELECT * FROM dictionary ORDER BY rowid');
-    return rows.map((row) => ({ ...row, failure: row.failure === null ? null : JSON.parse(row.failure) }));
+    const rows = await appDb.all<StoredDictionary>('SELECT * FROM dictionary ORDER BY rowid');
+    return rows.map((row) => ({ ...row, failure: fromJson(row.failure), summary: fromJson(row.summary) }));
 }
 
 /** Adds or updates a record in one atomic statement. */
 export async function saveDictionary(appDb: SqlDatabase, dictionary: Dictionary): Promise<void> {
-    const { id, name, sourceType, filePath, entryCount, importedAt, status, failure } = dictionary;
+    const { id, name, sourceType, filePath, entryCount, importedAt, status, failure, summary } = dictionary;
     await appDb.run(
-        `INSERT INTO dictionary (id, name, sourceType, filePath, entryCount, importedAt, status, failure)
-        VALUES (?, ?, ?, ?, ?, ?, ?, ?)
+        `INSERT INTO dictionary (id, name, sourceType, filePath, entryCount, importedAt, status, failure, summary)
+        VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
         ON CONFLICT (id) DO UPDATE SET filePath = excluded.filePath, entryCount = excluded.entryCount,
-            importedAt = excluded.importedAt, status = excluded.status, failure = excluded.failure`,
-        [id, name, sourceType, filePath, entryCount, importedAt, status, failure && JSON.stringify(failure)],
+            importedAt = excluded.importedAt, status = excluded.status, failure = excluded.failure,
+            summary = excluded.summary`,
+        [id, name, sourceType, filePath, entryCount, importedAt, status, toJson(failure), toJson(summary)],
     );
 }
 

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import EcdictLink from '@/components/dictionaries/EcdictLink';
 import RowGroup from '@/components/ui/RowGroup';
 import TitledBlock from '@/components/ui/TitledBlock';
+import WebLinkRow from '@/components/ui/WebLinkRow';
 
-// Tells a newcomer which ECDICT file to get, and where.
+// Tells a user without the full dictionary which file to get, and links to it.
 
 const STEPS = ['download', 'import'] as const;
 
 /** The two steps to the full dictionary. */
-export default function DownloadGuide(): ReactNode {
+export default function DownloadGuide({ url }: { url: string }): ReactNode {
     const { t } = useTranslation();
     return (
         <TitledBlock title={t('dictionaries.guide')} footnote={t('dictionaries.guideMore')}>
@@ -26,7 +26,7 @@ export default function DownloadGuide(): ReactNode {
                         </View>
                     ))}
                 </View>
-                <EcdictLink />
+                <WebLinkRow label={t('dictionaries.download')} url={url} />
             </RowGroup>
         </TitledBlock>
     );

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
 import Button from '@/components/ui/Button';
+import Card from '@/components/ui/Card';
 import Figure from '@/components/ui/Figure';
 import ProgressBar from '@/components/ui/ProgressBar';
 import RowGroup from '@/components/ui/RowGroup';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { bytesOf, fractionOf, stageOf, type RunningJob } from '@/i18n/dictionary-text';
+import { bytesOf, fractionOf, stageOf, timeLeftOf, type RunningJob } from '@/i18n/dictionary-text';
 
-// A running import: its stage, rows and bytes, and Cancel.
+// A running import: its stage, rows, bytes and time left, and Cancel.
 
 const ANNOUNCED_STEP_PERCENT = 25;
 
@@ -39,11 +40,17 @@ export default function ImportProgressPanel({ job, onCancel }: { job: RunningJob
             <RowGroup>
                 <Figure label={t('job.rows')} value={t('job.number', { value: job.progress.rows })} />
                 <Figure label={t('job.bytes')} value={bytesOf(job.progress, t)} />
+                <Figure label={t('job.timeLeft')} value={timeLeftOf(job.progress, t)} />
             </RowGroup>
             <View className="gap-2">
                 <Button label={t('app.cancel')} disabled={job.cancelling} onPress={onCancel} />
                 <Text className="px-1 text-center text-caption text-ink-quiet">{t('job.stay')}</Text>
             </View>
+            {job.progress.zipped ? (
+                <Card>
+                    <Text className="text-caption text-ink-soft">{t('job.zipHint')}</Text>
+                </Card>
+            ) : null}
         </>
     );
 }

@@ -8,6 +8,9 @@ export const dictionaries = {
     entries_one: '{{count, number}} entry',
     entries_other: '{{count, number}} entries',
     date: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
+    time: '{{date, datetime(year: numeric; month: short; day: numeric; hour: numeric; minute: numeric)}}',
+    summary: 'Import summary',
+    summaryNamed: 'Import summary of {{name}}',
     upgrade: {
         waiting: 'Waiting to be updated',
         running: 'Updating for this version of the app',
@@ -28,16 +31,20 @@ export const dictionaries = {
     deleteHelp: 'The file that you imported it from is not touched.',
     deleteActiveHelp: 'The built-in sample takes its place. The file that you imported it from is not touched.',
     add: 'Add a dictionary',
+    ownList:
+        'Import ECDICT, or a word list of your own: a CSV with the words in one column and their meanings in another.',
     import: { csv: 'Import CSV', sqlite: 'Import SQLite' },
     lastImport: 'Result of the last import',
     limits: 'A browser holds up to {{importedDictionaries}} imported dictionaries, and takes SQLite files up to {{megabytes, number}} MB. The phone app has no such limits.',
     guide: 'Get the full dictionary',
     guideSteps: {
-        download: 'Download ecdict.csv (66\u00a0MB, 770,000 entries) from the ECDICT project. It is free.',
+        download:
+            'Download ecdict.csv (66\u00a0MB, 770,000 entries) with the link below. It is free. If your browser shows it as text, save it from the browser’s menu.',
         import: 'Choose Import CSV and pick the file.',
     },
+    download: 'Download in the browser',
     guideMore:
-        'For 3.4 million entries, import ecdict-sqlite-28.zip from its Releases page as it is. ecdict.mini.csv is only a preview of the format.',
+        'For 3.4 million entries, import ecdict-sqlite-28.zip from ECDICT’s Releases page on GitHub as it is. ecdict.mini.csv is only a preview of the format.',
 };
 
 export const job = {
@@ -47,6 +54,13 @@ export const job = {
     kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
     megabytes: '{{size, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} MB',
     share: '{{done}} of {{total}}',
+    timeLeft: 'Time left',
+    estimating: 'Estimating…',
+    seconds: 'About {{value}} s',
+    minutes: 'About {{value}} min',
+    zipHint:
+        'A large zip takes minutes on a phone. Unpacking it first, and importing the file inside, is much quicker.',
+    separator: ', ',
     cancelling: 'Cancelling…',
     stay: 'Keep the app open. You can still look words up.',
     imported: 'Dictionary ready',
@@ -57,4 +71,21 @@ export const job = {
     failed: "Couldn't import this file",
     untouched: 'Your other dictionaries are unchanged.',
     leave: 'Back to Dictionaries',
+    preview: {
+        help: 'You can also say here how to read it. Nothing is imported until you confirm.',
+        encoding: 'Encoding',
+        wrongEncoding: 'The text is garbled in this encoding. Choose another: Chinese Excel and WPS save GBK.',
+        rows: 'Preview',
+        row: 'Row {{row}}: {{word}}, {{meaning}}',
+        rowLeftOut: 'Row {{row}}, left out: {{word}}, {{meaning}}',
+        firstRow: 'Start at row {{row}}',
+        earlier: 'Start a row earlier',
+        later: 'Start a row later',
+        oneColumn: 'This file has only one column. Put a comma or a tab between each word and its meaning.',
+        word: 'Word column',
+        translation: 'Meaning column',
+        column: 'Column {{column}}: {{example}}',
+        empty: '(empty)',
+        confirm: 'Import this list',
+    },
 };

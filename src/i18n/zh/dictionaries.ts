@@ -10,6 +10,9 @@ export const dictionaries: typeof en.dictionaries = {
     entries_one: '{{count, number}} 个词条',
     entries_other: '{{count, number}} 个词条',
     date: '{{date, datetime(year: numeric; month: short; day: numeric)}}',
+    time: '{{date, datetime(year: numeric; month: short; day: numeric; hour: numeric; minute: numeric)}}',
+    summary: '导入详情',
+    summaryNamed: '{{name}} 的导入详情',
     upgrade: {
         waiting: '等待升级',
         running: '正在升级，以适配新版应用',
@@ -30,16 +33,19 @@ export const dictionaries: typeof en.dictionaries = {
     deleteHelp: '导入时使用的原文件不受影响。',
     deleteActiveHelp: '删除后将改用内置示例词典。原文件不受影响。',
     add: '添加词典',
+    ownList: '可以导入 ECDICT，也可以导入自己的单词表：一列单词、一列释义的 CSV 文件即可。',
     import: { csv: '导入 CSV', sqlite: '导入 SQLite' },
     lastImport: '上次导入的结果',
     limits: '浏览器中最多可导入 {{importedDictionaries}} 部词典，SQLite 文件不能超过 {{megabytes, number}} MB。手机版没有这些限制。',
     guide: '获取完整词典',
     guideSteps: {
-        download: '从 ECDICT 项目免费下载 ecdict.csv（66\u00a0MB，77 万词条）。',
+        download:
+            '点下方链接，免费下载 ecdict.csv（66\u00a0MB，77 万词条）。如果浏览器直接显示了文本，请从浏览器菜单保存。',
         import: '点“导入 CSV”，选择下载好的文件。',
     },
+    download: '在浏览器中下载',
     guideMore:
-        '如需 340 万词条的版本，可在其 Releases 页面下载 ecdict-sqlite-28.zip，无需解压即可导入。ecdict.mini.csv 只是格式示例。',
+        '如需 340 万词条的版本，可在 ECDICT 的 GitHub Releases 页面下载 ecdict-sqlite-28.zip，无需解压即可导入。ecdict.mini.csv 只是格式示例。',
 };
 
 export const job: typeof en.job = {
@@ -49,6 +55,12 @@ export const job: typeof en.job = {
     kilobytes: '{{size, number(maximumFractionDigits: 0)}} KB',
     megabytes: '{{size, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}} MB',
     share: '{{done}} / {{total}}',
+    timeLeft: '剩余时间',
+    estimating: '正在估算…',
+    seconds: '约 {{value}} 秒',
+    minutes: '约 {{value}} 分钟',
+    zipHint: '在手机上导入较大的压缩包需要几分钟。先解压，再导入其中的文件，会快得多。',
+    separator: '、',
     cancelling: '正在取消…',
     stay: '导入期间可以继续查词，但请不要退出应用。',
     imported: '导入完成',
@@ -59,4 +71,21 @@ export const job: typeof en.job = {
     failed: '无法导入这个文件',
     untouched: '其他词典不受影响。',
     leave: '返回词典管理',
+    preview: {
+        help: '也可以在下面指定读取方式。确认之前不会导入任何内容。',
+        encoding: '文件编码',
+        wrongEncoding: '按此编码读取会出现乱码，请换一种。中文版 Excel 和 WPS 保存的文件通常是 GBK。',
+        rows: '预览',
+        row: '第 {{row}} 行：{{word}}，{{meaning}}',
+        rowLeftOut: '第 {{row}} 行，不导入：{{word}}，{{meaning}}',
+        firstRow: '从第 {{row}} 行开始',
+        earlier: '从上一行开始',
+        later: '从下一行开始',
+        oneColumn: '这个文件只有一列。请用逗号或制表符分隔单词和释义。',
+        word: '单词所在列',
+        translation: '释义所在列',
+        column: '第 {{column}} 列：{{example}}',
+        empty: '（空）',
+        confirm: '确认导入',
+    },
 };

@@ -2,9 +2,8 @@ import { normalise } from '@/dictionary-file/keys';
 import { isOffensive } from '@/lookup/offensive';
 import { align, type Alignment } from '@/lookup/phrases/alignment';
 import { findCandidates, LEFT_OUT } from '@/lookup/phrases/candidates';
-import { MATCH_WEIGHTS } from '@/lookup/phrases/evidence';
+import { weigh } from '@/lookup/phrases/evidence';
 import { tokenise } from '@/lookup/phrases/tokens';
-import { weigh } from '@/lookup/phrases/weigh';
 import { toList } from '@/lookup/rows';
 import type { Glossed } from '@/models/glossed';
 import type { LookupSources } from '@/models/lookup';
@@ -36,10 +35,9 @@ function isOutdone(phrase: Scored, better: Scored): boolean {
     return phrase.word === better.word || (overlaps && better.score - phrase.score > MAX_RIVAL_DEFICIT);
 }
 
-/** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
-export async function findPhrasesIn(sources: LookupSources, text: string): Promise<Glossed[]> {
+async function bestPhrases(sources: LookupSources, text: string): Promise<Scored[]> {
     const ranked = (await alignPhrases(sources, text))
-        .map((alignment) => ({ ...alignment, score: weigh(alignment.evidence, MATCH_WEIGHTS) }))
+        .map((alignment) => ({ ...alignment, score: weigh(alignment.evidence) }))
         .sort((a, b) => b.score - a.score || (a.word < b.word ? -1 : 1));
     const chosen: Scored[] = [];
     for (const phrase of ranked) {
@@ -51,5 +49,18 @@ export async function findPhrasesIn(sources: LookupSources, text: string): Promi
             chosen.push(phrase);
         }
     }
-    return toList(chosen);
+    return chosen;
+}
+
+/** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
+export async function findPhrasesIn(sources: LookupSources, text: string): Promise<Glossed[]> {
+    return toList(await bestPhrases(sources, text));
+}
+
+/** The phrases that the whole text is an inflected form of, best first: "carried out" gives "carry out". */
+export async function findBasePhrases(sources: LookupSources, text: string): Promise<Glossed[]> {
+    const phrases = await bestPhrases(sources, text);
+    return toList(
+        phrases.filter(({ isWhole, evidence }) => isWhole && evidence.inflectedHead + evidence.inflectedOther > 0),
+    );
 }
