@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 
 import { lookUp } from '@/lookup/look-up';
+import { findPhrasesOf } from '@/lookup/phrases/common-phrases';
 import { suggest } from '@/lookup/suggest';
 import type { LookupSources } from '@/models/lookup';
 
@@ -16,7 +17,8 @@ type Answer = { fields: object; text: string };
 const ANSWERS = {
     async lookup(sources: LookupSources, query: string): Promise<Answer> {
         const result = await lookUp(sources, query);
-        return { fields: lookupFields(result), text: lookupText(result) };
+        const phrases = result.kind === 'exact' ? await findPhrasesOf(sources, result.entry.word) : [];
+        return { fields: lookupFields(result, phrases), text: lookupText(result, phrases) };
     },
     async suggest(sources: LookupSources, query: string): Promise<Answer> {
         const rows = await suggest(sources, query);
