@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { lookUp } from '@/lookup/look-up';
@@ -70,6 +70,7 @@ test('a second import is ignored while one runs, and Cancel is acknowledged at o
         name: 'first.csv',
         state: 'failed',
         failure: { reason: 'cancelled' },
+        preview: null,
     });
     expect(second.release).toHaveBeenCalled();
 });
@@ -93,4 +94,67 @@ test('an update with a new sample replaces the old one', async () => {
     dictionaryStore = await rig.launch({ sampleName: 'sample-new.db' });
     expect(Object.keys(rig.files())).toEqual(['sample-new.db']);
     expect(await find('hello')).toEqual({ kind: 'read', value: 'exact' });
+});
+
+test('any ready dictionary can be read, and deleting one leaves the others open', async () => {
+    const { dictionaryId: first } = await importFile('word,translation\nquince,榅桲');
+    const { dictionaryId: second } = await importFile(numberedCsv(1));
+    const kindIn = async (id, word) => (await dictionaryStore.read(id, (sources) => lookUp(sources, word))).value?.kind;
+    expect([await kindIn(first, 'quince'), await kindIn(second, 'quince')]).toEqual(['exact', 'none']);
+
+    await dictionaryStore.remove(first);
+    const calls = [];
+    rig.beforeCall = async (name) => calls.push(name);
+    expect([await kindIn(first, 'quince'), await kindIn(second, 'word0')]).toEqual([undefined, 'exact']);
+    expect(calls).not.toContain('openDatabase');
+});
+
+test('a file is not closed under the statements that a failed lookup left running', async () => {
+    const { dictionaryId } = await importFile(numberedCsv(1));
+    const events = [];
+    rig.beforeCall = async (name, sql) => {
+        await (sql === 'SELECT 1' ? new Promise((resolve) => setTimeout(resolve, 20)) : null);
+        events.push(sql ?? name);
+    };
+    const read = await dictionaryStore.read(dictionaryId, ({ dictionary }) =>
+        Promise.all([dictionary.all('SELECT 1'), dictionary.all('SELECT * FROM missing')]),
+    );
+    expect(read).toEqual({ kind: 'unreadable' });
+    expect(events.slice(-2)).toEqual(['SELECT 1', 'close']);
+});
+
+describe("the sample's file", () => {
+    let installs;
+    beforeEach(async () => {
+        await dictionaryStore.activate((await importFile(numberedCsv(1))).dictionaryId);
+        installs = 0;
+        rig.beforeCall = async (name) => (installs += name === 'install');
+    });
+
+    test.each([
+        ['lost', (path) => rmSync(path)],
+        ['overwritten', (path) => writeFileSync(path, 'no database')],
+        ['zeroed past its schema', (path) => writeFileSync(path, readFileSync(path).fill(0, 8192))],
+    ])('is put back when it is %s, even if another dictionary is searched', async (_, damage) => {
+        damage(rig.pathOf(dictionaryStore.getState().dictionaries[0]));
+        const read = await dictionaryStore.read(dictionaryStore.getState().active.id, ({ bundled }) =>
+            bundled.all(`SELECT word FROM stardict WHERE word = 'hello'`),
+        );
+        expect(read).toEqual({ kind: 'read', value: [{ word: 'hello' }] });
+        expect(installs).toBe(1);
+    });
+
+    test('is left alone when the other dictionary is the damaged one', async () => {
+        writeFileSync(rig.pathOf(dictionaryStore.getState().active), 'no database');
+        expect(await find('word0')).toEqual({ kind: 'unreadable' });
+        expect(installs).toBe(0);
+    });
+
+    test('is not copied again and again when a fresh copy fails too', async () => {
+        for (let tries = 0; tries < 3; tries++) {
+            const read = await dictionaryStore.read('sample', ({ bundled }) => bundled.all('SELECT * FROM missing'));
+            expect(read).toEqual({ kind: 'unreadable' });
+        }
+        expect(installs).toBe(1);
+    });
 });

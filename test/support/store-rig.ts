@@ -27,7 +27,7 @@ export function createRig(copyOf) {
         const wrap =
             (name, method) =>
             async (...args) => {
-                await rig.beforeCall(name);
+                await rig.beforeCall(name, ...args);
                 const result = await method(...args);
                 const close = result?.close ?? result?.abandon;
                 if (!close) {
@@ -47,7 +47,8 @@ export function createRig(copyOf) {
     const rig = {
         root,
         items: new Map(copyOf?.items),
-        beforeCall: async (name) => {},
+        beforeCall: async (name, ...args) => {},
+        pathOf: ({ filePath }) => join(dictionaries, filePath),
         watched,
         /** Each file of the dictionaries folder, with its bytes. */
         files: () =>
@@ -56,14 +57,14 @@ export function createRig(copyOf) {
             ),
         /** Ends the running app, if any, as the system would. */
         end: () => Promise.all(opened.splice(0).map((close) => close())),
-        async launch({ sampleName = manifest.fileName, limits } = {}) {
+        async launch({ sampleName = manifest.fileName, limits, connect = openSqlite } = {}) {
             await rig.end();
             rig.appDb = openSqlite(join(root, 'app.db'));
             opened.push(rig.appDb.close);
-            await migrateAppDatabase(rig.appDb);
+            await migrateAppDatabase(watched(rig.appDb));
             return openDictionaryStore({
                 appDb: watched(rig.appDb),
-                folder: watched({ ...folderAt(dictionaries, openSqlite), limits }),
+                folder: watched({ ...folderAt(dictionaries, connect), limits }),
                 store: watched({
                     getItem: (key) => rig.items.get(key) ?? null,
                     setItem: (key, value) => void rig.items.set(key, value),
@@ -77,4 +78,30 @@ export function createRig(copyOf) {
         },
     };
     return rig;
+}
+
+/** Resolves once no upgrade is waiting or running. */
+export function upgradesEnded(dictionaryStore) {
+    const isBusy = ({ state }) => state === 'waiting' || state === 'running';
+    return new Promise((resolve) => {
+        const check = () => Object.values(dictionaryStore.getState().upgrades).some(isBusy) || resolve();
+        dictionaryStore.subscribe(check);
+        check();
+    });
+}
+
+/** Holds up the rig's next call that `matches`, until `release`. `reached` resolves when it is waiting. */
+export function holdCall(rig, matches) {
+    const hold = {};
+    const released = new Promise((resolve) => (hold.release = resolve));
+    hold.reached = new Promise((resolve) => {
+        rig.beforeCall = async (name, first) => {
+            if (matches(String(first), name)) {
+                rig.beforeCall = async () => {};
+                resolve();
+                await released;
+            }
+        };
+    });
+    return hold;
 }
