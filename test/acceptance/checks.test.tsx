@@ -23,7 +23,10 @@ import { databaseOf, numberedCsv } from '../support/fixtures';
 import { importedFiles, pickerCopies } from '../support/phone';
 import { setOnline, surroundings } from '../support/surroundings';
 
-// The specification's twelve acceptance checks.
+// The specification's twelve acceptance checks, on the real sample.
+
+jest.mock('@/assets/sample.json', () => jest.requireActual('../../assets/sample.json'));
+jest.mock('../support/test-sample', () => ({ TEST_SAMPLE: require.resolve('../../assets/sample.db') }));
 
 const label = () => screen.getByTestId('dictionary-label');
 

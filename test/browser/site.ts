@@ -10,7 +10,7 @@ const PORT = Number(process.env.BROWSER_TEST_PORT ?? 4719);
 export const SITE_URL = `http://127.0.0.1:${PORT}`;
 export const AI_ENDPOINT = `${SITE_URL}/v1/chat/completions`;
 export const RATE_LIMITED_WORD = 'abandon';
-export const NOTE = '这是一条测试用的讲解。\n\n<b>Hello</b>, **world**!';
+export const NOTE = '这是一条测试用的讲解。\n\n<b>Hello</b>, world!';
 
 async function answerChat(request, response) {
     if (request.method !== 'POST' || SITE_URL + request.url !== AI_ENDPOINT) {
@@ -23,7 +23,7 @@ async function answerChat(request, response) {
         return;
     }
     response.writeHead(200, { 'content-type': 'application/json' });
-    response.end(JSON.stringify({ model: 'loopback', choices: [{ message: { content: NOTE } }] }));
+    response.end(JSON.stringify({ model: 'loopback', choices: [{ message: { content: NOTE.replace('world', '**world**') } }] }));
 }
 
 export default async function openSite() {
