@@ -33,15 +33,9 @@ export const MATCH_WEIGHTS = {
 /** How many times each sign is seen. */
 export type Evidence = Record<keyof typeof MATCH_WEIGHTS, number>;
 
-const SIGNS = Object.keys(MATCH_WEIGHTS) as (keyof Evidence)[];
-const NONE = Object.fromEntries(SIGNS.map((sign) => [sign, 0])) as Evidence;
+const NONE = Object.fromEntries(Object.keys(MATCH_WEIGHTS).map((sign) => [sign, 0])) as Evidence;
 
 /** A fresh count of nothing. */
 export function noEvidence(): Evidence {
     return { ...NONE };
-}
-
-/** The log-odds that the evidence adds up to. */
-export function weigh(evidence: Evidence): number {
-    return SIGNS.reduce((sum, sign) => sum + evidence[sign] * MATCH_WEIGHTS[sign], 0);
 }

@@ -2,8 +2,9 @@ import { normalise } from '@/dictionary-file/keys';
 import { isOffensive } from '@/lookup/offensive';
 import { align, type Alignment } from '@/lookup/phrases/alignment';
 import { findCandidates, LEFT_OUT } from '@/lookup/phrases/candidates';
-import { weigh } from '@/lookup/phrases/evidence';
+import { MATCH_WEIGHTS } from '@/lookup/phrases/evidence';
 import { tokenise } from '@/lookup/phrases/tokens';
+import { weigh } from '@/lookup/phrases/weigh';
 import { toList } from '@/lookup/rows';
 import type { Glossed } from '@/models/glossed';
 import type { LookupSources } from '@/models/lookup';
@@ -35,9 +36,10 @@ function isOutdone(phrase: Scored, better: Scored): boolean {
     return phrase.word === better.word || (overlaps && better.score - phrase.score > MAX_RIVAL_DEFICIT);
 }
 
-async function bestPhrases(sources: LookupSources, text: string): Promise<Scored[]> {
+/** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
+export async function findPhrasesIn(sources: LookupSources, text: string): Promise<Glossed[]> {
     const ranked = (await alignPhrases(sources, text))
-        .map((alignment) => ({ ...alignment, score: weigh(alignment.evidence) }))
+        .map((alignment) => ({ ...alignment, score: weigh(alignment.evidence, MATCH_WEIGHTS) }))
         .sort((a, b) => b.score - a.score || (a.word < b.word ? -1 : 1));
     const chosen: Scored[] = [];
     for (const phrase of ranked) {
@@ -49,18 +51,5 @@ async function bestPhrases(sources: LookupSources, text: string): Promise<Scored
             chosen.push(phrase);
         }
     }
-    return chosen;
-}
-
-/** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
-export async function findPhrasesIn(sources: LookupSources, text: string): Promise<Glossed[]> {
-    return toList(await bestPhrases(sources, text));
-}
-
-/** The phrases that the whole text is an inflected form of, best first: "carried out" gives "carry out". */
-export async function findBasePhrases(sources: LookupSources, text: string): Promise<Glossed[]> {
-    const phrases = await bestPhrases(sources, text);
-    return toList(
-        phrases.filter(({ isWhole, evidence }) => isWhole && evidence.inflectedHead + evidence.inflectedOther > 0),
-    );
+    return toList(chosen);
 }
