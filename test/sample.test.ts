@@ -19,6 +19,7 @@ test('it holds at most a tenth of ECDICT, and its manifest says how much', async
 test.each([
     ['exam and frequent words', ['able', 'need', 'company', 'anonymity', 'mournfully']],
     ['their forms', ['companies', 'needed', 'were', 'gotten']],
+    ['everyday phrases', ['give up', 'look after', 'come up with']],
     ['contractions', ["don't", "you'll", "there's"]],
 ])('it opens %s', async (_, words) => {
     for (const word of words) {

@@ -1,3 +1,4 @@
+import type { ChineseTerm } from '@/models/chinese';
 import type { EntryDetail, Sense } from '@/models/entry-detail';
 import type { Glossed } from '@/models/glossed';
 import type { LookupResult } from '@/models/lookup';
@@ -6,13 +7,6 @@ import type { LookupResult } from '@/models/lookup';
 
 export type LookupFields = Pick<LookupResult, 'kind'> &
     Record<'words' | 'guesses' | 'bases' | 'phrases' | 'meanings', string[]>;
-
-const HEADINGS: Record<Exclude<LookupResult['kind'], 'exact'>, string> = {
-    similar: 'Similar words',
-    chinese: 'English words',
-    none: 'No matching word',
-    invalid: 'Enter a word',
-};
 
 const wordsOf = (rows: Glossed[]): string[] => rows.map(({ word }) => word);
 const spaced = (name: string): string => name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
@@ -33,7 +27,8 @@ export function lookupFields(result: LookupResult, phrases: Glossed[] = []): Loo
         const { word, spellings, bases } = result.entry;
         return { ...fields, words: [word, ...wordsOf(spellings)], bases: wordsOf(bases) };
     }
-    return { ...fields, words: 'rows' in result ? wordsOf(result.rows) : [] };
+    const meanings = result.kind === 'chinese' ? result.terms.flatMap((term) => term.meanings) : [];
+    return { ...fields, meanings, words: 'rows' in result ? wordsOf(result.rows) : [] };
 }
 
 /** One line a word, with the glosses lined up. */
@@ -50,7 +45,10 @@ function entryText(entry: EntryDetail): string[] {
     const marks = [entry.phonetic && `/${entry.phonetic}/`, '★'.repeat(entry.stars), entry.oxford && 'Oxford core'];
     return [
         [entry.word, ...marks, entry.tags.join(' ')].filter(Boolean).join('  '),
-        ...labelled('Form of', wordsOf(entry.bases)),
+        ...titled(
+            'Form of',
+            entry.bases.filter(({ placement }) => placement === 'before'),
+        ),
         ...labelled(
             'Used as',
             entry.shares.map(({ part, label, percent }) => `${spaced(part ?? label)} ${percent}%`),
@@ -60,19 +58,34 @@ function entryText(entry: EntryDetail): string[] {
             'Forms',
             entry.forms.map(({ kind, word }) => `${word} (${spaced(kind)})`),
         ),
+        ...labelled('Also a form of', wordsOf(entry.bases.filter(({ placement }) => placement !== 'before'))),
         ...labelled('Similar spellings', wordsOf(entry.spellings)),
     ];
 }
 
+function termText({ word, pinyin, meanings }: ChineseTerm): string {
+    return `${word}  ${pinyin}  ${meanings.join('; ')}`;
+}
+
+/** A list under its heading; nothing while it is empty. */
+const titled = (heading: string, rows: Glossed[]): string[] => (rows.length > 0 ? [heading, ...rowsText(rows)] : []);
+
+function bodyText(result: LookupResult): string[] {
+    switch (result.kind) {
+        case 'exact':
+            return entryText(result.entry);
+        case 'similar':
+            return titled('Similar words', result.rows);
+        case 'chinese':
+            return [...result.terms.map(termText), ...titled('English words', result.rows)];
+        case 'none':
+            return ['No matching word'];
+        case 'invalid':
+            return ['Enter a word'];
+    }
+}
+
 /** The result as a person reads it. */
 export function lookupText(result: LookupResult, phrases: Glossed[] = []): string {
-    const body =
-        result.kind === 'exact'
-            ? entryText(result.entry)
-            : [HEADINGS[result.kind], ...rowsText('rows' in result ? result.rows : [])];
-    return [
-        ...labelled('Did you mean', wordsOf(result.guesses)),
-        ...body,
-        ...labelled('Phrases', wordsOf(phrases)),
-    ].join('\n');
+    return [...titled('Did you mean', result.guesses), ...bodyText(result), ...titled('Phrases', phrases)].join('\n');
 }

@@ -12,7 +12,7 @@ import sirv from 'sirv';
 
 const PROJECT_ROOT = join(__dirname, '../..');
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-const NO_BUILD_SETTINGS = { BUILD_VARIANT: '', AI_ENDPOINT: '', AI_MODEL: '', SUPPORT_EMAIL: '', SAMPLE_CSV: '' };
+const NO_BUILD_SETTINGS = { BUILD_VARIANT: '', AI_ENDPOINT: '', AI_MODEL: '', SUPPORT_EMAIL: '', DICTIONARY_URL: '' };
 
 /** Options for a browser context the size of a phone. */
 export const PHONE_SCREEN = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-US' };
@@ -20,11 +20,22 @@ export const PHONE_SCREEN = { viewport: { width: 390, height: 844 }, hasTouch: t
 export type ExportServer = { url: string; close(): Promise<void> };
 
 /** Exports the web app into `build/<name>`, with only these build-time settings, and gives that folder. */
-export async function buildExport(name: string, settings: Partial<typeof NO_BUILD_SETTINGS> = {}): Promise<string> {
-    const folder = join(PROJECT_ROOT, 'build', name);
-    const command = [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', folder];
+export async function buildExport(
+    name: string,
+    settings: Partial<typeof NO_BUILD_SETTINGS> = {},
+    project = PROJECT_ROOT,
+): Promise<string> {
+    const folder = join(project, 'build', name);
+    const command = [
+        require.resolve('expo/bin/cli', { paths: [project] }),
+        'export',
+        '--platform',
+        'web',
+        '--output-dir',
+        folder,
+    ];
     await promisify(execFile)(process.execPath, command, {
-        cwd: PROJECT_ROOT,
+        cwd: project,
         env: {
             ...process.env,
             ...NO_BUILD_SETTINGS,

@@ -1,6 +1,5 @@
-import { parseForms } from '@/dictionary-file/exchange';
+import { LEMMA_CODE } from '@/dictionary-file/exchange';
 import { CORPUS_RANK, MARKED, TRANSLATED } from '@/dictionary-file/ranks';
-import type { Entry } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
 
 // The rules that choose the sample's words. Each is a condition on a `stardict` row named `entry`.
@@ -32,11 +31,18 @@ const RULES = {
         SELECT link.form FROM dict_forms link WHERE ${isHeadwordWhere('link.base', `${CORPUS_RANK} <= ${IRREGULAR_BASE_RANK}`)}))`,
 };
 
-/** The words that a rule chooses, with the forms and base forms that they list. Some may be no headword. */
+const ANY_RULE = Object.values(RULES)
+    .map((rule) => `(${rule})`)
+    .join(' OR ');
+
+/** The words that a rule chooses, then the forms and the base forms that their own rows list. */
+const COMMON_WORDS = `
+    WITH chosen AS (SELECT word FROM stardict entry WHERE ${TRANSLATED} AND (${ANY_RULE}))
+    SELECT word FROM chosen
+    UNION SELECT form FROM dict_forms WHERE base IN chosen AND codes <> '${LEMMA_CODE}'
+    UNION SELECT base FROM dict_forms WHERE form IN chosen AND instr(codes, '${LEMMA_CODE}')`;
+
+/** The sample's words in a full dictionary. A few of the forms may be no headword. */
 export async function commonWords(full: SqlDatabase): Promise<string[]> {
-    const anyRule = Object.values(RULES).map((rule) => `(${rule})`);
-    const chosen = await full.all<Pick<Entry, 'word' | 'exchange'>>(
-        `SELECT word, exchange FROM stardict entry WHERE ${TRANSLATED} AND (${anyRule.join(' OR ')})`,
-    );
-    return chosen.flatMap(({ word, exchange }) => [word, ...parseForms(word, exchange).map((form) => form.word)]);
+    return (await full.all<{ word: string }>(COMMON_WORDS)).map(({ word }) => word);
 }

@@ -1,7 +1,7 @@
 import { ENTRY_TABLE_COLUMNS } from '@/dictionary-file/schema';
+import type { SqlDatabase } from '@/models/sql';
 
 import { commonWords } from './common-words';
-import { openSqlite } from '../node/sqlite';
 
 // Copies the sample's rows out of the full dictionary.
 
@@ -18,12 +18,10 @@ const FIT_ACCEPTANCE_CHECKS = `
     UPDATE sample.stardict SET exchange = 'p:ran/d:run/i:running/3:runs' WHERE word = 'run';
     UPDATE sample.stardict SET pos = 'n:46/v:54' WHERE word = 'fuse'`;
 
-/** Writes the database `target` with the sample's rows of the dictionary file `source`. */
-export async function writeSampleRows(source: string, target: string): Promise<void> {
-    const full = openSqlite(source);
+/** Writes the database `target` with the common words of the full dictionary, and these phrases. */
+export async function writeSampleRows(full: SqlDatabase, phrases: string[], target: string): Promise<void> {
     await full.run('ATTACH ? AS sample', [target]);
     await full.exec(`CREATE TABLE sample.stardict (${ENTRY_TABLE_COLUMNS})`);
-    await full.run(COPY_ROWS, [JSON.stringify(await commonWords(full))]);
+    await full.run(COPY_ROWS, [JSON.stringify([...(await commonWords(full)), ...phrases])]);
     await full.exec(FIT_ACCEPTANCE_CHECKS);
-    await full.close();
 }

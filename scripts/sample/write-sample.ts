@@ -1,19 +1,11 @@
 import { createHash } from 'node:crypto';
-import {
-    existsSync,
-    mkdirSync,
-    mkdtempSync,
-    readdirSync,
-    readFileSync,
-    renameSync,
-    rmSync,
-    writeFileSync,
-} from 'node:fs';
-import { join, resolve } from 'node:path';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join, relative, resolve } from 'node:path';
 
 import { runImport } from '@/importing/import-job';
 
 import { addCedict } from './cedict';
+import { addCommonPhrases, everydayPhrases } from './everyday-phrases';
 import { writeSampleRows } from './sample-rows';
 import { fileAt, folderAt } from '../node/files';
 import { openSqlite } from '../node/sqlite';
@@ -25,8 +17,8 @@ export type SampleInputs = { ecdict: string; cedict: string };
 
 const ROOT = resolve(__dirname, '../..');
 
-/** The code that decides the sample's bytes. */
-const CODE_FOLDERS = ['src/dictionary-file', 'src/importing', 'scripts/sample'];
+/** With the common words, this keeps the sample just under a tenth of ECDICT's entries. */
+const PHRASE_COUNT = 19_000;
 
 function hashOf(paths: string[]): string {
     return paths
@@ -35,13 +27,10 @@ function hashOf(paths: string[]): string {
         .slice(0, 16);
 }
 
+/** What decides the sample's bytes besides its inputs: the project's modules that are loaded, and its packages. */
 function codeFiles(): string[] {
-    return CODE_FOLDERS.flatMap((folder) =>
-        readdirSync(join(ROOT, folder), { recursive: true, encoding: 'utf8' })
-            .filter((name) => /(?<!\.test)\.ts$/.test(name))
-            .sort()
-            .map((name) => join(ROOT, folder, name)),
-    );
+    const modules = Object.keys(require.cache).filter((path) => !relative(ROOT, path).includes('node_modules'));
+    return [...modules.sort(), join(ROOT, 'package-lock.json')];
 }
 
 async function convert(source: string, folder: string, fileName: string): Promise<number> {
@@ -62,10 +51,15 @@ async function convert(source: string, folder: string, fileName: string): Promis
 /** Builds the sample in the `work` folder, and gives its number of entries. */
 async function build({ ecdict, cedict }: SampleInputs, work: string): Promise<number> {
     await convert(ecdict, work, 'all.db');
-    await writeSampleRows(join(work, 'all.db'), join(work, 'chosen.db'));
+    const full = openSqlite(join(work, 'all.db'));
+    const phrases = await everydayPhrases(full, cedict, PHRASE_COUNT);
+    await writeSampleRows(full, phrases, join(work, 'chosen.db'));
+    await full.close();
+
     const entryCount = await convert(join(work, 'chosen.db'), work, 'sample.db');
     const db = openSqlite(join(work, 'sample.db'));
     await addCedict(db, cedict);
+    await addCommonPhrases(db, phrases);
     await db.exec('VACUUM');
     await db.close();
     return entryCount;

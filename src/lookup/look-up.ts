@@ -34,7 +34,7 @@ async function resolve(sources: LookupSources, spelling: string): Promise<Lookup
     const hit =
         exact.find(({ word }) => word === spelling) ?? exact.find(({ word }) => tidy(word) === spelling) ?? exact[0];
     if (hit) {
-        return openEntry(sources, query, hit, [...sameKey, ...exact]);
+        return openEntry(sources, spelling, hit, [...sameKey, ...exact]);
     }
     // Only a supposed headword gets here uncut or with no letter.
     const searchable = LETTER_OR_DIGIT.test(query) && readInput(spelling) === tidy(spelling);

@@ -1,4 +1,5 @@
 import { TRANSLATED } from '@/dictionary-file/ranks';
+import { isOffensive } from '@/lookup/offensive';
 import { isHeadword, MAX_ROWS, MEANING, type MeaningRow } from '@/lookup/rows';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -42,14 +43,20 @@ const BY_STRIP_KEY = `
         WHERE entry.sw COLLATE NOCASE BETWEEN ? AND ? ORDER BY entry.sw COLLATE NOCASE LIMIT ${WINDOW_ROWS})
     ORDER BY untranslated, tier, place, key`;
 
+/** Slurs and obscenities move to the end. */
+function offensiveLast(rows: PrefixRow[]): PrefixRow[] {
+    const offensive = rows.filter(isOffensive);
+    return [...rows.filter((row) => !offensive.includes(row)), ...offensive];
+}
+
 /** Headwords whose normalised form starts with the prefix, in order, with repeats. */
-export function findByPrefix(db: SqlDatabase, prefix: string): Promise<PrefixRow[]> {
+export async function findByPrefix(db: SqlDatabase, prefix: string): Promise<PrefixRow[]> {
     const range = [prefix, prefix + LAST_CHARACTER];
-    return db.all(BY_WORD, [...range, ...range, ...range]);
+    return offensiveLast(await db.all(BY_WORD, [...range, ...range, ...range]));
 }
 
 /** Headwords whose strip key starts with this one, in order, with repeats. */
-export function findByKeyPrefix(db: SqlDatabase, key: string): Promise<PrefixRow[]> {
+export async function findByKeyPrefix(db: SqlDatabase, key: string): Promise<PrefixRow[]> {
     const range = [key, key + LAST_CHARACTER];
-    return db.all(BY_STRIP_KEY, [key, ...range, ...range]);
+    return offensiveLast(await db.all(BY_STRIP_KEY, [key, ...range, ...range]));
 }

@@ -41,3 +41,25 @@ describe('suggestions', () => {
         expect(listed(await suggest(exam, 'ca'))).toEqual(['cable', 'cabin', 'cab']);
     });
 });
+
+test('a trailing space puts the phrases after the word and ahead of longer words', async () => {
+    const put = await sourcesOf([
+        { word: 'put', translation: 'v. 放', frq: 100 },
+        { word: 'putty', translation: 'n. 油灰', frq: 9000 },
+        { word: 'put off', translation: '推迟' },
+    ]);
+    expect(listed(await suggest(put, 'put'))).toEqual(['put', 'putty', 'put off']);
+    for (const input of ['put ', 'Put\u3000']) {
+        expect(listed(await suggest(put, input))).toEqual(['put', 'put off', 'putty']);
+    }
+});
+
+test('a slur comes last, however frequent, and even when it is what was typed so far', async () => {
+    const marked = await sourcesOf([
+        { word: 'zob', translation: 'n. <蔑>外地人', frq: 100 },
+        { word: 'zobar', translation: 'n. 小船' },
+    ]);
+    for (const input of ['zo', 'zob', 'z o']) {
+        expect(listed(await suggest(marked, input))).toEqual(['zobar', 'zob']);
+    }
+});

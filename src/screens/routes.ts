@@ -9,6 +9,8 @@ export type Routes = {
     Matches: { query: string; dictionaryId: string };
     Dictionaries: undefined;
     Import: undefined;
+    /** Asks about a file that another app opened with this one. */
+    OpenedFile: { uri: string; name: string };
     Settings: undefined;
     About: undefined;
 };
