@@ -11,11 +11,16 @@ export type HttpNoteOptions = { endpoint: string; model: string; timeoutMs?: num
 
 /** Makes the service. It retries once after a timeout, a network error or a 5xx. */
 export function createHttpNoteService({ endpoint, model, timeoutMs = TIMEOUT_MS }: HttpNoteOptions): AiNoteService {
-    /** The response, or null if none came in time. */
-    async function post(body: object): Promise<AxiosResponse<unknown> | null> {
+    /** The response, or null if none came in time or the caller gave up. */
+    async function post(body: object, signal?: AbortSignal): Promise<AxiosResponse<unknown> | null> {
+        if (signal?.aborted) {
+            return null;
+        }
         // axios's own timeout is only an idle timer on iOS.
         const deadline = new AbortController();
-        const timer = setTimeout(() => deadline.abort(), timeoutMs);
+        const abort = (): void => deadline.abort();
+        const timer = setTimeout(abort, timeoutMs);
+        signal?.addEventListener('abort', abort);
         try {
             // Phones send and keep cookies unless told not to, and a cookie could follow the user.
             return await axios.post(endpoint, body, {
@@ -27,16 +32,17 @@ export function createHttpNoteService({ endpoint, model, timeoutMs = TIMEOUT_MS 
             return null;
         } finally {
             clearTimeout(timer);
+            signal?.removeEventListener('abort', abort);
         }
     }
 
     return {
-        async explain(word, gloss) {
+        async explain(word, gloss, signal) {
             const body = chatRequest(model, word, gloss);
-            const first = await post(body);
-            const response = first && first.status < 500 ? first : await post(body);
+            const first = await post(body, signal);
+            const response = first && first.status < 500 ? first : await post(body, signal);
             return response
-                ? answerOf(response.status, response.data, model)
+                ? answerOf(response.status, response.data, { model, gloss })
                 : { kind: 'failed', reason: 'unreachable' };
         },
     };

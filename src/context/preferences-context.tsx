@@ -19,7 +19,7 @@ const PreferencesContext = createContext<Preferences | null>(null);
 
 /** Provides the preferences. The language itself is held by i18next. */
 export function PreferencesProvider({ storedAi, children }: PropsWithChildren<{ storedAi: boolean }>): ReactNode {
-    const { store } = useServices();
+    const { store, noteCalls } = useServices();
     const notify = useNotify();
     const { i18n } = useTranslation();
     const [aiEnabled, setAiEnabled] = useState(storedAi);
@@ -30,6 +30,9 @@ export function PreferencesProvider({ storedAi, children }: PropsWithChildren<{ 
         chooseAi(enabled) {
             // The switch has already moved under the finger, so it is set first and saved after.
             setAiEnabled(enabled);
+            if (!enabled) {
+                void noteCalls.endAll();
+            }
             saveSetting(store, 'aiEnabled', enabled).catch(() => {
                 setAiEnabled(!enabled);
                 notify('settingNotSaved');

@@ -53,7 +53,7 @@ function SupportSection({ onOpenAbout }: { onOpenAbout(): void }): ReactNode {
 
 function DataSection(): ReactNode {
     const { t } = useTranslation();
-    const { appDb } = useServices();
+    const { appDb, noteCalls } = useServices();
     const history = useHistory();
     const notify = useNotify();
     const confirm = useConfirmation();
@@ -64,8 +64,9 @@ function DataSection(): ReactNode {
         }
     }
 
-    function clearNoteCache(): void {
-        clearNotes(appDb).then(
+    async function clearNoteCache(): Promise<void> {
+        await noteCalls.endAll();
+        await clearNotes(appDb).then(
             () => notify('notesCleared'),
             () => notify('notesNotCleared'),
         );

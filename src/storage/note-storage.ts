@@ -19,7 +19,12 @@ export async function saveNote(appDb: SqlDatabase, { word, text, model, createdA
     ]);
 }
 
-/** Removes every note, and overwrites it in the file, since notes show which words were looked up. */
+/** From now on a replaced or removed note is overwritten in the file, since notes show which words were looked up. */
+export async function overwriteDeletedNotes(appDb: SqlDatabase): Promise<void> {
+    await appDb.exec('PRAGMA secure_delete = ON');
+}
+
+/** Removes every note. The file is rewritten, because release 1.0 left refreshed notes in its free space. */
 export async function clearNotes(appDb: SqlDatabase): Promise<void> {
-    await appDb.exec('PRAGMA secure_delete = ON; DELETE FROM ai_note');
+    await appDb.exec('DELETE FROM ai_note; VACUUM');
 }

@@ -8,7 +8,7 @@ import TitledBlock from '@/components/ui/TitledBlock';
 import type { AiNoteState } from '@/hooks/use-ai-note';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
-// The AI note at the foot of an entry. Its text is shown as it came, never as markup.
+// The AI note at the foot of an entry. Its text is plain, and never run as markup.
 
 /** The saved note with "Refresh", or the button that asks for one. */
 export default function AiNotePanel({ note }: { note: AiNoteState }): ReactNode {
