@@ -21,6 +21,44 @@ const BLOCKED_PERMISSIONS = [
     'WRITE_EXTERNAL_STORAGE',
 ];
 
+// What "Open with" offers the app for. Android calls a file of a kind that it doesn't know, such as .db, a stream.
+const OPENED_MIME_TYPES = [
+    'text/csv',
+    'text/comma-separated-values',
+    'application/csv',
+    'application/zip',
+    'application/x-zip-compressed',
+    'application/vnd.sqlite3',
+    'application/x-sqlite3',
+    'application/octet-stream',
+];
+const SQLITE_TYPE = 'org.sqlite.v3';
+const IOS_DOCUMENTS = {
+    CFBundleDocumentTypes: [
+        {
+            CFBundleTypeName: 'Dictionary',
+            CFBundleTypeRole: 'Viewer',
+            LSHandlerRank: 'Alternate',
+            LSItemContentTypes: [
+                'public.comma-separated-values-text',
+                'public.zip-archive',
+                'public.database',
+                SQLITE_TYPE,
+            ],
+        },
+    ],
+    UTImportedTypeDeclarations: [
+        {
+            UTTypeIdentifier: SQLITE_TYPE,
+            UTTypeDescription: 'SQLite database',
+            UTTypeConformsTo: ['public.database', 'public.data'],
+            UTTypeTagSpecification: { 'public.filename-extension': ['db', 'sqlite', 'sqlite3'] },
+        },
+    ],
+    // iOS then hands over a copy, so the app never holds the original.
+    LSSupportsOpeningDocumentsInPlace: false,
+};
+
 const permission = (name) => `android.permission.${name}`;
 
 /** An address from the environment, or '' if it is not set. */
@@ -67,6 +105,7 @@ module.exports = () => {
     return {
         name: variant.en,
         slug: 'handy-dictionary',
+        scheme: 'handydictionary',
         version,
         orientation: 'portrait',
         userInterfaceStyle: 'automatic',
@@ -74,7 +113,11 @@ module.exports = () => {
         locales: { en: named(variant.en), 'zh-Hans': named(variant.zh) },
         ios: {
             bundleIdentifier: id,
-            infoPlist: { CFBundleAllowMixedLocalizations: true, ITSAppUsesNonExemptEncryption: false },
+            infoPlist: {
+                CFBundleAllowMixedLocalizations: true,
+                ITSAppUsesNonExemptEncryption: false,
+                ...IOS_DOCUMENTS,
+            },
         },
         android: {
             package: id,
@@ -82,10 +125,21 @@ module.exports = () => {
             allowBackup: false,
             permissions: ['INTERNET', 'ACCESS_NETWORK_STATE'].map(permission),
             blockedPermissions: BLOCKED_PERMISSIONS.map(permission),
+            intentFilters: [
+                {
+                    action: 'VIEW',
+                    category: ['DEFAULT'],
+                    data: OPENED_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+                },
+            ],
         },
         web: { output: 'single', favicon: './assets/icons/favicon.png' },
         plugins: [
             ['expo-splash-screen', { image: MARK, imageWidth: 240, backgroundColor: BRAND_BLUE }],
+            // iOS 27 stops an app that has no scene manifest.
+            ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+            // Its iOS share extension stays off: that needs an app group.
+            ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: ['text/plain'] } }],
             './plugins/with-no-backup',
         ],
         experiments: { reactCompiler: true },

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 
 import './global.css';
-import App from './src/App';
+import createApp from './src/App';
 
-registerRootComponent(App);
+registerRootComponent(createApp());

@@ -4,7 +4,7 @@ import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { i18n } from 'i18next';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { createCallGroup } from '@/ai/call-group';
 import { createHttpNoteService } from '@/ai/http-note-service';
 import ErrorPage from '@/components/ErrorPage';
 import { HistoryProvider } from '@/context/history-context';
@@ -24,7 +25,9 @@ import { createTranslator, deviceLanguage } from '@/i18n/i18n';
 import { buildSettings } from '@/platform/build-settings';
 import { openDeviceStorage } from '@/platform/device-storage';
 import { pickFile } from '@/platform/document-picker';
+import { closingOnFailure } from '@/platform/expo-sql';
 import { watchOffline } from '@/platform/network';
+import { connectOtherApps } from '@/platform/other-apps';
 import { declareLanguage } from '@/platform/page-language';
 import AppStack from '@/screens/AppStack';
 import { loadHistory, type HistoryItem } from '@/storage/history-storage';
@@ -33,42 +36,50 @@ import { loadFonts } from '@/styles/fonts';
 
 // Providers and wiring: the only file that knows the platform's adapters.
 
-type Session = { services: Services; queryClient: QueryClient; history: HistoryItem[]; aiEnabled: boolean };
+/** What belongs to the process. Android mounts the app again in the same one when the font size or language changes. */
+type Session = { services: Services; queryClient: QueryClient };
+
+/** What one mount starts from. */
+type Mount = Session & { history: HistoryItem[]; aiEnabled: boolean };
+
+type Props = { joinSession(): Promise<Session> };
 
 /** Notes are cached in SQLite and retried by their service, and react-query must not wait for a network. */
 const QUERY_OPTIONS = { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: 0 } as const;
 
 void SplashScreen.preventAutoHideAsync();
 
-async function openSession(translator: i18n): Promise<Session> {
-    const [storage] = await Promise.all([openDeviceStorage(), loadFonts()]);
+async function openSession(): Promise<Session> {
+    const storage = await openDeviceStorage();
     const { appDb, store, folder } = storage;
-    const [dictionaryStore, history, settings] = await Promise.all([
-        openDictionaryStore(storage),
-        loadHistory(store),
-        loadSettings(store),
-    ]);
-    await translator.changeLanguage(settings.uiLanguage ?? deviceLanguage());
-
+    const dictionaryStore = await closingOnFailure(appDb, () => openDictionaryStore(storage));
     const { aiEndpoint: endpoint, aiModel: model, dictionaryUrl, supportEmail, version } = buildSettings;
-    const noteService = endpoint ? createHttpNoteService({ endpoint, model }) : null;
     return {
         services: {
             dictionaryStore,
             appDb,
             store,
             limits: folder.limits,
-            noteService,
+            noteService: endpoint ? createHttpNoteService({ endpoint, model }) : null,
+            noteCalls: createCallGroup(),
             dictionaryUrl,
             supportEmail,
             version,
+            otherApps: connectOtherApps(),
             pickFile,
             watchOffline,
         },
         queryClient: new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS } }),
-        history,
-        aiEnabled: settings.aiEnabled,
     };
+}
+
+/** Reads the history and settings as they are now, which an earlier mount may have changed. */
+async function prepareMount(joining: Promise<Session>, translator: i18n): Promise<Mount> {
+    const [session] = await Promise.all([joining, loadFonts()]);
+    const { store } = session.services;
+    const [history, settings] = await Promise.all([loadHistory(store), loadSettings(store)]);
+    await translator.changeLanguage(settings.uiLanguage ?? deviceLanguage());
+    return { ...session, history, aiEnabled: settings.aiEnabled };
 }
 
 /** Stands in for a screen that failed to draw. Its retry starts again from Search, and nothing is reported anywhere. */
@@ -79,13 +90,13 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps): ReactNode {
     );
 }
 
-function Launch({ translator }: { translator: i18n }): ReactNode {
+function Launch({ joinSession, translator }: Props & { translator: i18n }): ReactNode {
     const {
         t,
         i18n: { language },
     } = useTranslation();
     useEffect(() => declareLanguage(language), [language]);
-    const startUp = useStartUp(useCallback(() => openSession(translator), [translator]));
+    const startUp = useStartUp(useCallback(() => prepareMount(joinSession(), translator), [joinSession, translator]));
 
     useEffect(() => {
         if (startUp.state !== 'starting') {
@@ -97,7 +108,7 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
         return null;
     }
     if (startUp.state === 'failed') {
-        // Only a reload lets go of what the failed start had opened.
+        // A reload, because a browser's SQLite worker doesn't recover from a failed start.
         const help = t(Platform.OS === 'web' ? 'app.notStartedHelpWeb' : 'app.notStartedHelp');
         return (
             <ErrorPage title={t('app.notStarted')} help={help} error={startUp.error} onRetry={() => reloadAppAsync()} />
@@ -121,8 +132,7 @@ function Launch({ translator }: { translator: i18n }): ReactNode {
     );
 }
 
-/** The app. */
-export default function App(): ReactNode {
+function App({ joinSession }: Props): ReactNode {
     const [translator] = useState(() => createTranslator(deviceLanguage()));
     return (
         <GestureHandlerRootView>
@@ -131,7 +141,7 @@ export default function App(): ReactNode {
                 <KeyboardProvider preload={false}>
                     <I18nextProvider i18n={translator}>
                         <ActionSheetProvider>
-                            <Launch translator={translator} />
+                            <Launch joinSession={joinSession} translator={translator} />
                         </ActionSheetProvider>
                     </I18nextProvider>
                 </KeyboardProvider>
@@ -139,4 +149,19 @@ export default function App(): ReactNode {
             <StatusBar style="auto" />
         </GestureHandlerRootView>
     );
+}
+
+/** Makes the app's root, once a process. However often that is mounted, storage is opened once and an import goes on. */
+export default function createApp(): ComponentType {
+    let session: Promise<Session> | null = null;
+    function joinSession(): Promise<Session> {
+        session ??= openSession().catch((error: unknown) => {
+            session = null;
+            throw error;
+        });
+        return session;
+    }
+    return function Root(): ReactNode {
+        return <App joinSession={joinSession} />;
+    };
 }

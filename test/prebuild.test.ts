@@ -77,3 +77,37 @@ test('both platforms have the name in Chinese', () => {
     expect(read('ios/HandyDictionary/Supporting/zh-Hans.lproj/InfoPlist.strings')).toContain('手边词典');
     expect(read('android/app/src/main/res/values-b+zh+Hans/strings.xml')).toContain('手边词典');
 });
+
+test('iOS starts from a scene, as iOS 27 demands', () => {
+    expect(read('ios/HandyDictionary/Info.plist')).toMatch(/UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    const delegate = read('ios/HandyDictionary/AppDelegate.swift');
+    expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+});
+
+test('Android takes the link, shared text and dictionary files, and only the link from a web page', () => {
+    const filters = read('android/app/src/main/AndroidManifest.xml').match(/<intent-filter[^]*?<\/intent-filter>/g);
+    const filterWith = (text) => filters.find((filter) => filter.includes(text));
+    expect(filterWith('android:scheme="handydictionary"')).toMatch(/action\.VIEW[^]*category\.BROWSABLE/);
+    expect(filterWith('action.SEND"').match(/mimeType="[^"]+"/g)).toEqual(['mimeType="text/plain"']);
+    for (const type of ['text/csv', 'text/comma-separated-values', 'application/zip', 'application/octet-stream']) {
+        const filter = filterWith(`android:scheme="content" android:mimeType="${type}"`);
+        expect(filter).toContain('action.VIEW');
+        expect(filter).not.toMatch(/BROWSABLE|scheme="(?!content)/);
+    }
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(/"share_into_scheme"[^>]*>handydictionary</);
+});
+
+test('iOS takes the link and copies of dictionary files, with no share extension', () => {
+    const plist = read('ios/HandyDictionary/Info.plist');
+    expect(plist).toMatch(/CFBundleURLSchemes<\/key>\s*<array>\s*<string>handydictionary</);
+    expect(plist).toMatch(/LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/);
+    const [, opened] = /LSItemContentTypes<\/key>([^]*?)<\/array>/.exec(plist);
+    const [, database] = /UTTypeIdentifier<\/key>\s*<string>([^<]+)/.exec(plist);
+    for (const type of ['public.comma-separated-values-text', 'public.zip-archive', database]) {
+        expect(opened).toContain(`>${type}<`);
+    }
+    expect(plist).toMatch(/public\.filename-extension<\/key>\s*<array>\s*<string>db</);
+    expect(read('ios/HandyDictionary.xcodeproj/project.pbxproj')).not.toContain('expo-sharing-extension');
+    expect(read('ios/HandyDictionary/HandyDictionary.entitlements')).not.toContain('application-groups');
+});

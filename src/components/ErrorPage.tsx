@@ -9,7 +9,7 @@ import Page from '@/components/ui/Page';
 
 // A whole screen for an error that stopped the app.
 
-/** The room that other screens give to their header. */
+/** The space that other screens give to their header. */
 const HEADER_HEIGHT = 56;
 
 type Props = { title: string; help: string; error: unknown; onRetry(): void };

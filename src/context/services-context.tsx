@@ -1,13 +1,15 @@
 import { createContext } from 'react';
 
+import type { CallGroup } from '@/ai/call-group';
 import { useRequired } from '@/context/required-context';
 import type { AiNoteService } from '@/models/ai-note';
 import type { DictionaryStore } from '@/models/dictionary-store';
 import type { FolderLimits, PickedFile } from '@/models/files';
 import type { KeyValueStore } from '@/models/key-value';
+import type { OtherApps } from '@/models/other-apps';
 import type { SqlDatabase } from '@/models/sql';
 
-// What the interface needs from the device and the build, wired once at start-up.
+// What the interface needs from the device and the build, wired once a process.
 
 export type Services = {
     dictionaryStore: DictionaryStore;
@@ -17,10 +19,13 @@ export type Services = {
     limits: FolderLimits | undefined;
     /** Null in a build without an AI endpoint. */
     noteService: AiNoteService | null;
+    noteCalls: CallGroup;
     /** Where the user's browser downloads the full dictionary. The app itself never requests it. */
     dictionaryUrl: string;
     supportEmail: string | null;
     version: string;
+    otherApps: OtherApps;
+    /** Null after a cancel. Rejects if the picker fails. */
     pickFile(): Promise<PickedFile | null>;
     watchOffline(listener: (offline: boolean) => void): () => void;
 };

@@ -1,11 +1,13 @@
 import { strToU8, zipSync } from 'fflate';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { Platform } from 'react-native';
 
 import { openDictionaryStore } from '@/dictionaries/dictionary-store';
 import { lookUp } from '@/lookup/look-up';
 import { openDeviceStorage } from '@/platform/device-storage';
 import { pickFile } from '@/platform/document-picker';
+import { clearNotes, saveNote } from '@/storage/note-storage';
 
 import { databaseOf, numberedCsv } from '../../test/support/fixtures';
 import { dictionaryPath, importedFiles, offerFile, phone, pickerCopies, restartPhone } from '../../test/support/phone';
@@ -13,6 +15,7 @@ import { dictionaryPath, importedFiles, offerFile, phone, pickerCopies, restartP
 const CSV = numberedCsv(12_000);
 const DATABASE = () =>
     databaseOf(`CREATE TABLE stardict (word, translation); INSERT INTO stardict VALUES ('word11999', '词')`);
+const FILE_MANAGER_URI = 'content://com.example.files.provider/external/Download/words.csv';
 const onAndroid = (name, tests) => Platform.OS === 'android' && describe(name, tests);
 
 const launch = async () => openDictionaryStore(await openDeviceStorage());
@@ -87,6 +90,76 @@ test('cancelled and overlapping picks give nothing', async () => {
     expect([first.name, second, await pickFile()]).toEqual(['words.csv', null, null]);
 });
 
+test('a picker that fails rejects, and the next pick works', async () => {
+    phone.offers.push(new Error("Couldn't read row 0, col -1 from CursorWindow"));
+    offerFile('words.csv', CSV);
+    await expect(pickFile()).rejects.toThrow('CursorWindow');
+    expect((await pickFile()).name).toBe('words.csv');
+});
+
+test('releasing a file leaves a later pick of the same name whole', async () => {
+    const dictionaryStore = await launch();
+    offerFile('words.csv', 'first');
+    const first = await pickFile();
+    offerFile('words.csv', CSV);
+    const second = await pickFile();
+    await first.release();
+    await dictionaryStore.importFile(second, 'csv');
+    expect(dictionaryStore.getState().job.state).toBe('imported');
+});
+
+test('space that the system would purge counts as free', async () => {
+    offerFile('words.csv', CSV);
+    Object.assign(phone, { freeBytes: 1000, purgeableBytes: 5e9 });
+    expect((await importOffered(await launch())).state).toBe('imported');
+});
+
+test.each([
+    [0, 'diskFull'],
+    [5e9, 'unexpected'],
+])('an I/O error of SQLite with %i bytes left is reported as %s', async (left, reason) => {
+    offerFile('words.csv', CSV);
+    const dictionaryStore = await launch();
+    phone.beforeCall = async (_, sql) => {
+        if (sql.includes('CREATE INDEX')) {
+            Object.assign(phone, { freeBytes: left, purgeableBytes: 5e9 });
+            throw new Error('Error code 10: disk I/O error');
+        }
+    };
+    expect((await importOffered(dictionaryStore)).failure.reason).toBe(reason);
+});
+
+test('a second opening of the app database leaves the first working', async () => {
+    const { appDb } = await openDeviceStorage();
+    await (await openDeviceStorage()).appDb.close();
+    expect(await appDb.all('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+});
+
+describe("a note's text in the file", () => {
+    const note = (text) => ({ word: 'run', text, model: 'm', createdAt: '' });
+    const LONG = '旧的讲解'.repeat(2000);
+    const isInFile = () => readFileSync(join(phone.root, 'Documents/app.db')).includes('旧的讲解');
+
+    test('is overwritten by a refresh', async () => {
+        const { appDb } = await openDeviceStorage();
+        await saveNote(appDb, note(LONG));
+        expect(isInFile()).toBe(true);
+        await saveNote(appDb, note('新'));
+        expect(isInFile()).toBe(false);
+    });
+
+    test('is gone after clearing, also where release 1.0 refreshed it', async () => {
+        const { appDb } = await openDeviceStorage();
+        await appDb.exec('PRAGMA secure_delete = OFF');
+        await saveNote(appDb, note(LONG));
+        await saveNote(appDb, note('新'));
+        restartPhone();
+        expect(isInFile()).toBe(true);
+        await clearNotes((await openDeviceStorage()).appDb);
+        expect(isInFile()).toBe(false);
+    });
+});
+
 test('a disk that fills during the copy says so and leaves no file', async () => {
     offerFile('words.db', DATABASE());
     phone.diskFullAfterBytes = 100;
@@ -115,15 +188,31 @@ onAndroid("Android's document providers", () => {
         ['states no size', { size: null }],
         ['states a size of 0', { size: 0 }],
         ['has no size at all', { size: null, unmeasurable: true }],
+        ['gives a URI that is no document', { uri: FILE_MANAGER_URI }],
+        ['gives neither a document nor a size', { uri: FILE_MANAGER_URI, size: null }],
         ['gives short reads', { shortReadBytes: 4099 }],
         ['has its descriptor collected during the import', { collectedAfterReads: 1 }],
     ])('one that %s imports whole', async (_, provider) => {
         offerFile('words.csv', CSV, provider);
         expect((await importOffered(await launch())).summary).toMatchObject({ entries: 12_000, skipped: [] });
+        expect(pickerCopies()).toEqual([]);
+    });
+
+    test.each([
+        ['is refused before it is copied', { freeBytes: CSV.length * 2, diskFullAfterBytes: 0 }, 'noSpace'],
+        ['fills the disk as it is copied', { diskFullAfterBytes: 100 }, 'diskFull'],
+    ])('a file that is no document and %s leaves no copy', async (_, disk, reason) => {
+        const original = offerFile('words.csv', CSV, { uri: FILE_MANAGER_URI });
+        const dictionaryStore = await launch();
+        Object.assign(phone, disk);
+        expect((await importOffered(dictionaryStore)).failure.reason).toBe(reason);
+        expect(pickerCopies()).toEqual([]);
+        expect(readFileSync(original, 'utf8')).toBe(CSV);
     });
 
     test.each([
         ['is backed by a pipe', { size: null, pipe: true }, 'unreadable'],
+        ['is no document and is backed by a pipe', { uri: FILE_MANAGER_URI, pipe: true }, 'unreadable'],
         ['gives no bytes', { shortReadBytes: 0 }, 'unreadable'],
         ['gives fewer bytes than it stated', { size: 10e6 }, 'incomplete'],
     ])('one that %s fails, with nothing kept', async (_, provider, reason) => {

@@ -5,17 +5,22 @@ import sampleAsset from '@/assets/sample.db';
 import { entryCount, fileName } from '@/assets/sample.json';
 import type { DeviceStorage } from '@/dictionaries/records';
 import { copyAsset, dictionaryFolder, openAppDatabase } from '@/platform/dictionary-folder';
-import { removePickerCopies } from '@/platform/picked-file';
+import { closingOnFailure } from '@/platform/expo-sql';
+import { removeLeftCopies } from '@/platform/file-copies';
 import { migrateAppDatabase } from '@/storage/app-database';
+import { overwriteDeletedNotes } from '@/storage/note-storage';
 
 // Everything that the app keeps on the device.
 
-/** Opens the device's storage at launch. Rejects where it can't be had, as in a second browser tab. */
+/** Opens the device's storage, once a process. Rejects where it can't be had, as in a second browser tab. */
 export async function openDeviceStorage(): Promise<DeviceStorage> {
-    // The system also empties its temporary folder in time.
-    await removePickerCopies().catch(() => {});
+    // The next launch tries again.
+    await removeLeftCopies().catch(() => {});
     const appDb = await openAppDatabase();
-    await migrateAppDatabase(appDb);
+    await closingOnFailure(appDb, async () => {
+        await overwriteDeletedNotes(appDb);
+        await migrateAppDatabase(appDb);
+    });
     return {
         appDb,
         folder: dictionaryFolder,

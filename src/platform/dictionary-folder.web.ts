@@ -3,6 +3,7 @@ import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync, ope
 
 import type { DictionaryFolder } from '@/models/files';
 import type { SqlDatabase } from '@/models/sql';
+import { freeBytes, rethrowWriteError } from '@/platform/disk-space';
 import { wrapDatabase } from '@/platform/expo-sql';
 
 // The databases in a browser. expo-sqlite has six file slots there: the app database, its journal, the
@@ -10,7 +11,7 @@ import { wrapDatabase } from '@/platform/expo-sql';
 
 /** Opens the app's own database. Call it before any other. */
 export async function openAppDatabase(): Promise<SqlDatabase> {
-    return wrapDatabase(await openDatabaseAsync('app.db'));
+    return wrapDatabase(await openDatabaseAsync('app.db'), rethrowWriteError);
 }
 
 async function storeBytes(name: string, content: Blob | Response): Promise<void> {
@@ -22,6 +23,7 @@ async function storeBytes(name: string, content: Blob | Response): Promise<void>
         await destDatabase
             .execAsync('PRAGMA journal_mode = OFF')
             .then(() => backupDatabaseAsync({ sourceDatabase, destDatabase }))
+            .catch(rethrowWriteError)
             .finally(() => destDatabase.closeAsync());
     } finally {
         await sourceDatabase.closeAsync();
@@ -31,7 +33,7 @@ async function storeBytes(name: string, content: Blob | Response): Promise<void>
 export const dictionaryFolder: DictionaryFolder = {
     limits: { databaseBytes: 400e6, importedDictionaries: 3 },
     async openDatabase(name) {
-        const db = wrapDatabase(await openDatabaseAsync(name));
+        const db = wrapDatabase(await openDatabaseAsync(name), rethrowWriteError);
         await db.exec('PRAGMA temp_store = MEMORY');
         return db;
     },
@@ -43,11 +45,12 @@ export const dictionaryFolder: DictionaryFolder = {
             abandon: async () => void pieces.splice(0),
         };
     },
-    remove: (name) => deleteDatabaseAsync(name),
-    async freeBytes() {
-        const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-        return quota - usage;
+    async remove(name) {
+        // A journal that an ended upgrade left would hold the one spare slot for good.
+        await deleteDatabaseAsync(`${name}-journal`);
+        await deleteDatabaseAsync(name);
     },
+    freeBytes,
 };
 
 /** Copies a bundled database into the folder. */

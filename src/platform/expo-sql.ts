@@ -11,8 +11,18 @@ const KEPT_STATEMENTS = 32;
 /** Finalizing repeats the statement's last error, which has been reported already. */
 const discard = (statement: SQLiteStatement): Promise<void> => statement.finalizeAsync().catch(() => {});
 
-/** Wraps an open database. */
-export function wrapDatabase(db: SQLiteDatabase): SqlDatabase {
+/** Runs the first steps on a database that has just been opened, and closes it if they fail. */
+export async function closingOnFailure<Value>(db: SqlDatabase, steps: () => Promise<Value>): Promise<Value> {
+    try {
+        return await steps();
+    } catch (error) {
+        await db.close().catch(() => {});
+        throw error;
+    }
+}
+
+/** Wraps an open database. The error of a statement that may write goes through `rethrowWriteError`. */
+export function wrapDatabase(db: SQLiteDatabase, rethrowWriteError: (error: unknown) => Promise<never>): SqlDatabase {
     // A statement has one cursor, so it leaves this map while it runs. The oldest comes first.
     const idle = new Map<string, SQLiteStatement>();
 
@@ -42,8 +52,8 @@ export function wrapDatabase(db: SQLiteDatabase): SqlDatabase {
     }
 
     return {
-        exec: (sql) => db.execAsync(sql),
-        run: (sql, params = []) => execute(sql, params, ({ changes }) => changes),
+        exec: (sql) => db.execAsync(sql).catch(rethrowWriteError),
+        run: (sql, params = []) => execute(sql, params, ({ changes }) => changes).catch(rethrowWriteError),
         all: <Row>(sql: string, params: SqlValue[] = []) =>
             execute<Row, Row[]>(sql, params, (result) => result.getAllAsync()),
         async close() {

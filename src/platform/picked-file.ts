@@ -1,88 +1,67 @@
-import type { DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
-import { Platform } from 'react-native';
+import { File, FileMode } from 'expo-file-system';
 
-import type { ByteReader, PickedFile } from '@/models/files';
+import { measureLimits } from '@/importing/size-limits';
+import type { PickedFile } from '@/models/files';
+import { dictionaryFolder } from '@/platform/dictionary-folder';
+import { rethrowWriteError } from '@/platform/disk-space';
+import { newCopy, takeFromInbox } from '@/platform/file-copies';
+import { openReader } from '@/platform/file-reader';
 
-// A picked file on a phone. iOS hands over a copy in the app's inbox; Android, the user's original.
+// A picked or opened file on a phone. iOS hands over a copy; Android, the user's original.
 
-function createReader(file: File, nextTurn: () => Promise<unknown>, onClose: () => Promise<void>): ByteReader {
-    let handle: FileHandle | null = null;
-
-    function closeHandle(): void {
-        const closing = handle;
-        handle = null;
-        closing?.close();
-    }
-
-    function readAt(offset: number, length: number): Uint8Array {
-        handle ??= file.open(FileMode.ReadOnly);
-        handle.offset = offset;
-        return handle.readBytes(length);
-    }
-
-    return {
-        async read(offset, length) {
-            await nextTurn();
-            try {
-                return readAt(offset, length);
-            } catch {
-                // On Android the handle doesn't keep its content descriptor alive, so the garbage
-                // collector can close that in the middle of a long read.
-                closeHandle();
-                return readAt(offset, length);
-            }
-        },
-        close: () => onClose().finally(closeHandle),
-    };
-}
-
-/** The size that the file itself has, for a provider that stated none. */
-function measure(file: File): number | null {
+/** Null if the file can't be opened in place. Android can only do that for the URI of a document. */
+function probe(file: File): { size: number | null } | null {
     try {
         const handle = file.open(FileMode.ReadOnly);
         const { size } = handle;
         handle.close();
-        return size || null;
+        return { size };
     } catch {
         return null;
     }
 }
 
-/** Wraps what the picker gave. */
-export function toPickedFile({ uri, name, size }: DocumentPickerAsset): PickedFile {
-    const file = new File(uri);
-    return {
-        name,
-        size: size || measure(file),
-        async open() {
-            // Reads are synchronous, and Android stops timers in the background. Awaiting a trivial
-            // native call before each read is what lets the screen draw and hear Cancel.
-            const idle = await openDatabaseAsync(':memory:', { useNewConnection: true });
-            return createReader(
-                file,
-                () => idle.isInTransactionAsync(),
-                () => idle.closeAsync(),
-            );
-        },
-        async release() {
-            if (Platform.OS === 'ios' && file.exists) {
-                file.delete();
-            }
-        },
-    };
+async function copyOf(original: File, size: number | null): Promise<File> {
+    // A copy has no progress and can't be cancelled, so a file that would be refused is refused before it.
+    const checkSize = await measureLimits(dictionaryFolder, 'csv');
+    checkSize(size ?? 0);
+    const copy = newCopy();
+    try {
+        await original.copy(copy).catch(rethrowWriteError);
+        return copy;
+    } catch (error) {
+        remove(copy);
+        throw error;
+    }
 }
 
-/** Removes the picker's copies that an ended import left in the inbox. */
-export async function removePickerCopies(): Promise<void> {
-    if (Platform.OS !== 'ios') {
-        return;
+function remove(copy: File | null): void {
+    if (copy?.exists) {
+        copy.delete();
     }
-    const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-    for (const inbox of temporary.list()) {
-        if (inbox instanceof Directory && inbox.name.endsWith('-Inbox')) {
-            inbox.list().forEach((copy) => copy.delete());
-        }
-    }
+}
+
+/** Wraps a file that the picker or another app gave. */
+export function toPickedFile(given: { uri: string; name: string; size?: number }): PickedFile {
+    const original = new File(given.uri);
+    const taken = takeFromInbox(original);
+    const inPlace = probe(taken ?? original);
+    const size = given.size || (inPlace ? inPlace.size : original.size) || null;
+    // A preview and the import after it share one copy.
+    let copy: Promise<File> | null = taken && Promise.resolve(taken);
+
+    return {
+        name: given.name,
+        size,
+        async open() {
+            if (!inPlace) {
+                copy ??= copyOf(original, size).catch((error: unknown) => {
+                    copy = null;
+                    throw error;
+                });
+            }
+            return openReader((await copy) ?? original);
+        },
+        release: async () => remove((await copy?.catch(() => null)) ?? null),
+    };
 }

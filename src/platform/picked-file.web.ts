@@ -17,6 +17,3 @@ export function toPickedFile({ uri, name, file }: DocumentPickerAsset): PickedFi
         release: async () => URL.revokeObjectURL(uri),
     };
 }
-
-/** There are none to remove. */
-export async function removePickerCopies(): Promise<void> {}

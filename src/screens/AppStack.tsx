@@ -1,7 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+    DarkTheme,
+    DefaultTheme,
+    NavigationContainer,
+    useNavigationContainerRef,
+    type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, useColorScheme, View } from 'react-native';
 
@@ -9,14 +14,18 @@ import NoticeBar from '@/components/NoticeBar';
 import IconButton from '@/components/ui/IconButton';
 import { useNotice } from '@/context/notice-context';
 import { useDictionaries } from '@/hooks/use-dictionaries';
+import { useStayAwake } from '@/hooks/use-stay-awake';
 import AboutScreen from '@/screens/AboutScreen';
 import DictionariesScreen from '@/screens/DictionariesScreen';
 import EntryScreen from '@/screens/EntryScreen';
 import ImportScreen from '@/screens/ImportScreen';
 import MatchesScreen from '@/screens/MatchesScreen';
+import OpenedFileScreen from '@/screens/OpenedFileScreen';
 import type { Routes, ScreenProps } from '@/screens/routes';
 import SearchScreen from '@/screens/SearchScreen';
 import SettingsScreen from '@/screens/SettingsScreen';
+import { useArrivals } from '@/screens/use-arrivals';
+import { useImportNotice } from '@/screens/use-import-notice';
 import { usePalette } from '@/styles/palette';
 
 // The stack of screens with their headers, and what stays with the user across all of them.
@@ -29,7 +38,11 @@ type OptionsOf = (props: Pick<ScreenProps<keyof Routes>, 'navigation'>) => Nativ
 const HEADER_BUTTON = Platform.OS === 'web' ? 'px-1.5' : '';
 
 function StayAwake(): null {
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    const isWorking = useDictionaries(
+        ({ job, upgrades }) =>
+            job?.state === 'running' || Object.values(upgrades).some((upgrade) => upgrade?.state === 'running'),
+    );
+    useStayAwake(isWorking);
     return null;
 }
 
@@ -59,7 +72,10 @@ export default function AppStack(): ReactNode {
     const { t } = useTranslation();
     const theme = useNavigationTheme();
     const activeId = useDictionaries((state) => state.active.id);
-    const isImporting = useDictionaries((state) => state.job?.state === 'running');
+    const container = useNavigationContainerRef<Routes>();
+    const [isReady, setReady] = useState(false);
+    useArrivals(isReady ? container : null);
+    useImportNotice(isReady ? container : null);
 
     const shared: OptionsOf = ({ navigation }) => ({
         headerTitleAlign: 'center',
@@ -103,7 +119,12 @@ export default function AppStack(): ReactNode {
 
     return (
         <View className="flex-1 bg-canvas">
-            <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('app.name') }}>
+            <NavigationContainer
+                ref={container}
+                onReady={() => setReady(true)}
+                theme={theme}
+                documentTitle={{ formatter: () => t('app.name') }}
+            >
                 <Stack.Navigator screenOptions={shared}>
                     <Stack.Screen
                         name="Search"
@@ -122,12 +143,17 @@ export default function AppStack(): ReactNode {
                         options={{ title: t('dictionaries.title') }}
                     />
                     <Stack.Screen name="Import" component={ImportScreen} options={{ title: t('job.title') }} />
+                    <Stack.Screen
+                        name="OpenedFile"
+                        component={OpenedFileScreen}
+                        options={{ title: t('openedFile.title') }}
+                    />
                     <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
                     <Stack.Screen name="About" component={AboutScreen} options={{ title: t('about.title') }} />
                 </Stack.Navigator>
             </NavigationContainer>
             <Notices />
-            {isImporting ? <StayAwake /> : null}
+            <StayAwake />
         </View>
     );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -10,9 +11,11 @@ import {
     press,
     relaunch,
     search,
+    type,
     visit,
     wordsOf,
 } from '../support/app';
+import { setTheme } from '../support/surroundings';
 
 // The recent searches.
 
@@ -24,6 +27,23 @@ test('history keeps the normalised query across a restart, and a tap repeats it'
     await press('long time');
     await expectWords('result-row', ['longtime']);
     expect(screen.getByTestId('query-input').props.defaultValue).toBe('long time');
+});
+
+// iOS puts `defaultValue` back into the box when its text's size or colour changes.
+test.each([
+    ['the text size', () => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 3 } })],
+    ['the theme', () => setTheme('dark')],
+])("a change of %s keeps what was typed over a chip's word", async (_, change) => {
+    const defaultValue = () => screen.getByTestId('query-input').props.defaultValue;
+    await launch();
+    search('long time');
+    await press('long time');
+    type('long ago');
+    // Changing it with each key would break pinyin composition.
+    expect(defaultValue()).toBe('long time');
+    act(change);
+    type('long ago and');
+    expect(defaultValue()).toBe('long ago');
 });
 
 test("a long press, or a screen reader's action, removes a chip", async () => {

@@ -52,6 +52,18 @@ test('history is cleared only after a confirmation', async () => {
     expect(wordsOf('recent-chip')).toEqual([]);
 });
 
+test('clearing the history empties the search box too, without raising the keyboard', async () => {
+    await launch();
+    await visit('hello');
+    openSettings();
+    await press('Clear search history');
+    await answerSheet('Clear history');
+    await screen.findByText('Search history cleared');
+    goBack();
+    expect(screen.queryByRole('button', { name: 'Clear' })).toBeNull();
+    expect(screen.getByTestId('query-input').props).toMatchObject({ defaultValue: '', autoFocus: false });
+});
+
 test.each([
     ['zh', '输入英文或中文'],
     ['fr', 'English or Chinese'],
@@ -121,19 +133,23 @@ describe('start-up', () => {
         await expectWords('recent-chip', ['hello']);
     });
 
-    test('offers a retry when the storage cannot be opened', async () => {
-        phone.beforeCall = () => Promise.reject(new Error('disk I/O error'));
-        const reload = jest.fn();
-        globalThis.expo.reloadAppAsync = reload;
-        show();
-        await screen.findByText("The dictionary couldn't start");
-        await settle();
-        expect(hideSplashScreen).toHaveBeenCalled();
+    test.each(['temp_store', 'CREATE TABLE', 'FROM dictionary'])(
+        'closes what it opened, and offers a retry, when "%s" fails',
+        async (failing) => {
+            phone.beforeCall = async (_, sql) => sql.includes(failing) && Promise.reject(new Error('disk I/O error'));
+            const reload = jest.fn();
+            globalThis.expo.reloadAppAsync = reload;
+            show();
+            await screen.findByText("The dictionary couldn't start");
+            await settle();
+            expect(hideSplashScreen).toHaveBeenCalled();
+            expect(phone.databases.size).toBe(0);
 
-        await press('Try again');
-        expect(reload).toHaveBeenCalled();
-        phone.beforeCall = async () => {};
-        await relaunch();
-        await openEntry('hello');
-    });
+            await press('Try again');
+            expect(reload).toHaveBeenCalled();
+            phone.beforeCall = async () => {};
+            await relaunch();
+            await openEntry('hello');
+        },
+    );
 });

@@ -3,7 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { StyleCollection } from 'react-native-css/native';
 
-import App from '@/App';
+import createApp from '@/App';
 
 import { offerFile, phone, restartPhone } from './phone';
 import { surroundings } from './surroundings';
@@ -29,7 +29,11 @@ beforeEach(() => {
     jest.clearAllMocks();
 });
 
-export const show = () => render(<App />);
+/** Mounts the app, in a new process unless one is running. */
+export function show() {
+    const App = (phone.app ??= createApp());
+    return render(<App />);
+}
 
 export async function launch() {
     show();
@@ -44,6 +48,22 @@ export function quit() {
 export async function relaunch() {
     quit();
     await launch();
+}
+
+/** Destroys Android's Activity and leaves the process running. */
+export function closeActivity() {
+    surroundings.activity = null;
+    screen.unmount();
+}
+
+/** Makes a new Activity in the running process. It gets the address that opened the last one. */
+export async function recreateActivity() {
+    closeActivity();
+    await pause(0);
+    surroundings.activity = { keepsScreenOn: false };
+    phone.linkingUrl = phone.activityUrl;
+    show();
+    await screen.findByTestId('query-input', { includeHiddenElements: true });
 }
 
 export async function press(name, role = 'button') {

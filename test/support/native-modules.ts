@@ -1,6 +1,6 @@
 import { TextDecoder } from 'node:util';
 
-// Replaces the native side of the storage modules, and leaves their own JavaScript to run.
+// Replaces the native side of the modules that the adapters use, and where it can leaves their JavaScript to run.
 
 // On Hermes the decoding library takes a path of its own; on Node it needs Node's decoder, not Expo's.
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder, configurable: true, writable: true });
@@ -16,6 +16,11 @@ jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient', () => ({
 }));
 jest.mock('../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
     mockDefault(jest.requireActual('./native/file-system').fileSystemModule),
+);
+jest.mock('expo-file-system/legacy', () => jest.requireActual('./native/file-system').legacyFileSystemModule);
+jest.mock('expo-linking', () => jest.requireActual('./native/other-apps').linkingModule);
+jest.mock('../../node_modules/expo-sharing/build/SharingNativeModule', () =>
+    mockDefault(jest.requireActual('./native/other-apps').sharingModule),
 );
 jest.mock('../../node_modules/expo-document-picker/build/ExpoDocumentPicker', () =>
     mockDefault(jest.requireActual('./native/document-picker').documentPickerModule),

@@ -17,7 +17,7 @@ export const restartPhone = endProcess;
 
 /**
  * Saves a file in Downloads for the user to pick next, and gives its path. `provider` sets how Android
- * serves it: `size`, `unmeasurable`, `pipe`, `shortReadBytes` or `collectedAfterReads`.
+ * serves it: `uri`, `size`, `unmeasurable`, `pipe`, `shortReadBytes` or `collectedAfterReads`.
  */
 export function offerFile(name, content, provider = {}) {
     const path = join(device.root, 'Downloads', name);
@@ -35,4 +35,9 @@ export function importedFiles() {
         : [];
 }
 
-export const pickerCopies = () => readdirSync(join(device.root, IOS_INBOX));
+/** The copies of picked and opened files, in iOS's inboxes and the app's cache. */
+export const pickerCopies = () =>
+    [IOS_INBOX, 'Documents/Inbox', 'Library/Caches/picked']
+        .map((folder) => join(device.root, folder))
+        .filter((folder) => existsSync(folder))
+        .flatMap((folder) => readdirSync(folder));

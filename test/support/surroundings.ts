@@ -12,9 +12,15 @@ export function setOnline(online) {
     DeviceEventEmitter.emit('netInfo.networkStatusDidChange', surroundings.connection);
 }
 
+export function setTheme(theme) {
+    surroundings.theme = theme;
+    DeviceEventEmitter.emit('themeChanged');
+}
+
 beforeEach(() => {
     Object.assign(surroundings, {
         language: 'en',
+        theme: 'light',
         ai: createStandInNoteService(),
         build: {
             aiEndpoint: 'https://ai.example',
@@ -24,6 +30,8 @@ beforeEach(() => {
             version: '1.2.3',
         },
         wakeLocks: new Set(),
+        /** Android's Activity: null while it is being recreated. */
+        activity: { keepsScreenOn: false },
         /** The sheet that iOS is showing. */
         sheet: null,
     });

@@ -16,14 +16,23 @@ function freshState() {
     return {
         root,
         freeBytes: 50e9,
+        /** What iOS would delete to make space. Only some of its figures count it. */
+        purgeableBytes: 0,
         diskFullAfterBytes: Infinity,
         /** AsyncStorage's items. */
         items: new Map(),
-        /** What the picker gives next, in order. With none, the user cancels. */
+        /** What the picker gives next, in order. With none, the user cancels; an error is thrown. */
         offers: [],
         picking: false,
         /** Android's document providers, by `content://` URI. */
         documents: new Map(),
+        /** The app's root component, for as long as its process lives. */
+        app: null,
+        /** What expo-linking and expo-sharing keep until it is cleared. */
+        linkingUrl: null,
+        sharedText: null,
+        /** The address that opened Android's Activity. */
+        activityUrl: null,
         databases: new Set(),
         handles: new Set(),
         /** Awaited before each asynchronous SQLite call, with its name and its SQL. */
@@ -36,7 +45,7 @@ export const device = (globalThis.standInDevice ??= {});
 /** Ends the app as the system would: its connections and handles close, and its files stay. */
 export function endProcess() {
     [...(device.databases ?? []), ...(device.handles ?? [])].forEach((open) => open.drop());
-    device.picking = false;
+    Object.assign(device, { picking: false, app: null, linkingUrl: null, sharedText: null, activityUrl: null });
 }
 
 export function removeDevice() {

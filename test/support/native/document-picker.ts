@@ -1,4 +1,4 @@
-import { copyFileSync, statSync } from 'node:fs';
+import { copyFileSync, mkdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import { Platform } from 'react-native';
@@ -9,14 +9,17 @@ import { uriOf } from './file-system';
 // expo-document-picker's native module. iOS gives a copy in the app's inbox, and Android a
 // `content://` URI for the user's original.
 
-function handOver(offer) {
+/** The URI that the app gets for a file. `offer.uri` is an Android provider's own. */
+export function handOver(offer, inbox = IOS_INBOX) {
     const name = basename(offer.path);
     if (Platform.OS === 'ios') {
-        const copy = join(device.root, IOS_INBOX, name);
+        mkdirSync(join(device.root, inbox), { recursive: true });
+        const copy = join(device.root, inbox, name);
         copyFileSync(offer.path, copy);
         return uriOf(copy);
     }
-    const uri = `content://com.android.providers.downloads.documents/document/msf%3A${device.documents.size}`;
+    const uri =
+        offer.uri ?? `content://com.android.providers.downloads.documents/document/msf%3A${device.documents.size}`;
     device.documents.set(uri, offer);
     return uri;
 }
@@ -35,6 +38,9 @@ export const documentPickerModule = {
         const offer = device.offers.shift();
         if (!offer) {
             return { canceled: true, assets: null };
+        }
+        if (offer instanceof Error) {
+            throw offer;
         }
         const size = offer.size === undefined ? statSync(offer.path).size : offer.size;
         return { canceled: false, assets: [{ uri: handOver(offer), name: basename(offer.path), size }] };

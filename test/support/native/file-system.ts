@@ -1,6 +1,7 @@
 import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { Platform } from 'react-native';
 
 import { device } from './device';
 
@@ -12,11 +13,26 @@ export function pathOf(uri) {
     return device.documents.get(uri)?.path ?? (uri.startsWith('file:') ? fileURLToPath(uri) : uri);
 }
 
+/** Fills the disk at the set size. iOS gives no code, and this iPhone speaks Chinese. */
+function writeUpTo(bytes) {
+    if (bytes > device.diskFullAfterBytes) {
+        device.freeBytes = 0;
+        throw new Error(
+            Platform.OS === 'ios'
+                ? '未能存储该文件，因为宗卷空间不足。'
+                : 'write failed: ENOSPC (No space left on device)',
+        );
+    }
+}
+
 class FileSystemFileHandle {
     #offset = 0;
 
     constructor(uri, mode) {
         this.provider = device.documents.get(uri) ?? {};
+        if (uri.startsWith('content:') && !uri.includes('/document/')) {
+            throw new Error(`File handle is not supported for ${uri}`);
+        }
         if (device.documents.has(uri) && mode !== 'r') {
             throw new Error(`Unsupported file mode: '${mode}'`);
         }
@@ -58,9 +74,7 @@ class FileSystemFileHandle {
     }
 
     writeBytes(bytes) {
-        if (this.#offset + bytes.length > device.diskFullAfterBytes) {
-            throw new Error('Unable to write to a file handle: write failed: ENOSPC (No space left on device)');
-        }
+        writeUpTo(this.#offset + bytes.length);
         this.#offset += fs.writeSync(this.descriptor, bytes, 0, bytes.length, this.#offset);
     }
 
@@ -105,8 +119,24 @@ class FileSystemFile extends FileSystemPath {
         return new FileSystemFileHandle(this.uri, mode);
     }
 
+    get size() {
+        return this.exists ? fs.statSync(pathOf(this.uri)).size : null;
+    }
+
     async copy(target, { overwrite = false } = {}) {
         fs.copyFileSync(pathOf(this.uri), pathOf(target.uri), overwrite ? 0 : fs.constants.COPYFILE_EXCL);
+        if (device.documents.get(this.uri)?.pipe) {
+            // The channel of a pipe has a size of 0, and that much is copied.
+            fs.truncateSync(pathOf(target.uri));
+        }
+        if (device.documents.has(this.uri)) {
+            writeUpTo(target.size);
+        }
+    }
+
+    moveSync(target) {
+        fs.renameSync(pathOf(this.uri), pathOf(target.uri));
+        this.uri = target.uri;
     }
 }
 
@@ -139,4 +169,8 @@ export const fileSystemModule = {
     get availableDiskSpace() {
         return device.freeBytes;
     },
+};
+
+export const legacyFileSystemModule = {
+    getFreeDiskStorageAsync: async () => device.freeBytes + device.purgeableBytes,
 };

@@ -58,10 +58,10 @@ class NativeStatement {
 }
 
 class NativeDatabase {
-    constructor(databasePath) {
+    constructor(databasePath, { useNewConnection = false } = {}) {
         this.path = databasePath === ':memory:' ? databasePath : pathOf(databasePath);
-        if (this.path !== ':memory:' && [...device.databases].some(({ path }) => path === this.path)) {
-            throw new Error(`A second handle on ${databasePath}: closing either would end both`);
+        if (!useNewConnection && [...device.databases].some(({ path }) => path === this.path)) {
+            throw new Error(`A shared handle on ${databasePath}: closing or collecting either would end both`);
         }
         this.db = new Database(this.path);
         this.db.unsafeMode();
