@@ -6,8 +6,8 @@ export type Choice<Sign extends string> = { signs: Record<Sign, number>; isRight
 export type Fitting<Sign extends string> = {
     /** What each weight is drawn towards when the data says little about it. */
     prior: Record<Sign, number>;
-    /** How strongly, as one over the variance. */
-    stiffness: number;
+    /** How far from that value a weight is expected to lie, as a standard deviation. */
+    spreadOf(prior: number): number;
     /** `any` when one right answer in a group is enough, `all` when each of them should score high. */
     wanted: 'any' | 'all';
 };
@@ -34,7 +34,7 @@ function meanOf(rows: number[][], shareOf: (row: number[]) => number): number[] 
 /** The weights, to two decimals. A group with no right answer says nothing, and is left out. */
 export function fitChoices<Sign extends string>(
     choices: Choice<Sign>[],
-    { prior, stiffness, wanted }: Fitting<Sign>,
+    { prior, spreadOf, wanted }: Fitting<Sign>,
 ): Record<Sign, number> {
     const names = Object.keys(prior) as Sign[];
     const rowsOf = (options: Choice<Sign>): number[][] => options.map(({ signs }) => names.map((name) => signs[name]));
@@ -46,7 +46,7 @@ export function fitChoices<Sign extends string>(
     const odds = (row: number[]): number => Math.exp(dot(row, weights));
 
     for (let round = 0; round < ROUNDS; round++) {
-        const gradient = names.map((name, index) => stiffness * (prior[name] - weights[index]));
+        const gradient = names.map((name, index) => (prior[name] - weights[index]) / spreadOf(prior[name]) ** 2);
         for (const { all, right } of groups) {
             const [seen, expected] = [meanOf(right, wanted === 'any' ? odds : () => 1), meanOf(all, odds)];
             seen.forEach((value, index) => {

@@ -4,32 +4,32 @@
 /** The signs in the headword's own words. */
 export const WORD_WEIGHTS = {
     /** The rank of its rarest word, and of its commonest. */
-    rarestWord: -0.15,
+    rarestWord: -0.14,
     commonestWord: -0.04,
     /** For each of the two school syllabuses that has all of its words. */
     schoolLevel: 0.53,
     /** For each word. */
-    length: -0.24,
-    capital: -1.15,
+    length: -0.23,
+    capital: -1.14,
     /** It has "sb", "sth" or an ellipsis. */
-    placeholder: -1.72,
-    possessive: 0.32,
+    placeholder: -1.7,
+    possessive: 0.31,
     /** A verb with a particle, a preposition or an article after it. */
-    verbFirst: 0.14,
-    articleFirst: -0.15,
-    prepositionFirst: 0.35,
+    verbFirst: 0.15,
+    articleFirst: -0.13,
+    prepositionFirst: 0.34,
     prepositionLast: 0.37,
-    onlyContentWords: -0.53,
-    noContentWord: -0.47,
+    onlyContentWords: -0.5,
+    noContentWord: -0.24,
 };
 
 export const EVERYDAY_WEIGHTS = {
     ...WORD_WEIGHTS,
     phonetic: -0.61,
     /** It has a star, a tag or the Oxford mark. */
-    marked: 1.09,
+    marked: 1.1,
     /** Every line of its meaning has a field label. */
-    onlyTechnical: -0.96,
+    onlyTechnical: -0.95,
     onlyFromWeb: -0.19,
     /** The count of its senses without such a label. */
     generalSenses: -0.13,
@@ -38,11 +38,11 @@ export const EVERYDAY_WEIGHTS = {
     asGloss: 0.35,
     inGlosses: 0.19,
     /** ECDICT's English definitions use it, and how many times. */
-    isInDefinitions: 0.9,
+    isInDefinitions: 0.92,
     inDefinitions: -0.04,
     /** How many headwords differ from it only by placeholders, and how many start with it. */
-    variants: 0.13,
-    longerPhrases: -0.08,
+    variants: 0.11,
+    longerPhrases: -0.07,
 };
 
 export type Signs = Record<keyof typeof EVERYDAY_WEIGHTS, number>;

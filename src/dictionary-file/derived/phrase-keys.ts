@@ -17,7 +17,7 @@ const MAX_ROWS_INDEXED_WHOLE = 100_000;
 const TECHNICAL = `(entry.translation GLOB '[[]?]*' OR entry.translation GLOB '[[]网络]*')`;
 
 /** The marks that part the words of a headword. A full stop is among them, which covers "sb." and "...". */
-export const SEPARATORS = [...'.,?!-/()…'];
+const SEPARATORS = [...'.,?!-/()…'];
 
 const quoted = (text: string): string => `'${text.split("'").join("''")}'`;
 const sqlList = (words: string[]): string => `(${words.map(quoted).join(', ')})`;
@@ -39,7 +39,7 @@ const BUILD_KEYS = `
         SELECT group_concat(value, ' ') FROM ${wordsOf(SPACED_HEADWORD)}
         WHERE value NOT IN ${sqlList(['', ...VARIABLE_WORDS])}), entry.word
     FROM stardict entry
-    WHERE instr(entry.word, ' ') AND ${TRANSLATED}
+    WHERE (instr(entry.word, ' ') OR instr(entry.word, '..') OR instr(entry.word, '…')) AND ${TRANSLATED}
         AND ((SELECT max(rowid) FROM stardict) <= ${MAX_ROWS_INDEXED_WHOLE} OR NOT ${TECHNICAL})`;
 
 /** Particles and prepositions are in too many phrases for an unranked list of them to be of use. */

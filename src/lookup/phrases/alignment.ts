@@ -1,7 +1,7 @@
 import { type Candidate, LEFT_OUT } from '@/lookup/phrases/candidates';
 import { type Evidence, noEvidence } from '@/lookup/phrases/evidence';
-import { fills, weighGap } from '@/lookup/phrases/gaps';
-import { isVariable, type Token, tokenise } from '@/lookup/phrases/tokens';
+import { differsInPerson, fills, weighGap } from '@/lookup/phrases/gaps';
+import { isContent, isVariable, type Token, tokenise } from '@/lookup/phrases/tokens';
 import { introducesNoun, isParticleOrPreposition, standsForNoun } from '@/lookup/phrases/word-classes';
 
 // Lays a candidate's headword over the text, and counts what fits and what does not.
@@ -12,14 +12,13 @@ type Anchor = { word: Token; before: Token[]; place: number };
 /** The headword's fixed words, and the variable words after the last. */
 type Pattern = { anchors: Anchor[]; after: Token[] };
 
-export type Alignment = Candidate & {
-    evidence: Evidence;
-    /** Whether the text has nothing before or after the phrase. */
-    isWhole: boolean;
-};
+/** `places` has the tokens that the phrase's fixed words stand at. */
+export type Alignment = Candidate & { evidence: Evidence };
 
 const TO_DO_SOMETHING = / to do sth/i;
 const WEB_GLOSS = '[网络]';
+/** In a shorter phrase, such as "one day", "one" is a number and not the subject. */
+const MIN_WORDS_WITH_SUBJECT = 4;
 
 /** Null when the headword parts its words elsewhere than the text, as "a part" and "ap art" share a strip key. */
 function patternOf({ word, places }: Candidate): Pattern | null {
@@ -47,6 +46,7 @@ function weighEnd(variables: Token[], neighbour: Token | undefined, evidence: Ev
     }
     if (neighbour && fills(variable, neighbour)) {
         evidence.variableKept++;
+        evidence.otherPerson += Number(differsInPerson(variable, neighbour));
         return 1;
     }
     evidence.variableLost++;
@@ -64,7 +64,8 @@ function followsDeterminer(tokens: Token[], place: number): boolean {
     return previous?.wordClass === 'article' || (previous?.wordClass === 'possessive' && previous.text !== 'her');
 }
 
-function weighGaps({ anchors }: Pattern, tokens: Token[], evidence: Evidence): boolean {
+/** False when a gap can't be part of the phrase. `isWhole` says that the phrase opens and closes the text. */
+function weighGaps({ anchors }: Pattern, tokens: Token[], isWhole: boolean, evidence: Evidence): boolean {
     const [head] = anchors;
     const headText = tokens[head.place].text;
     const mayBeVerb = head.word.wordClass === 'content' && !followsDeterminer(tokens, head.place);
@@ -81,36 +82,47 @@ function weighGaps({ anchors }: Pattern, tokens: Token[], evidence: Evidence): b
             afterVerb,
             afterTensedVerb: afterVerb && headText !== head.word.text && !headText.endsWith('s'),
             governsNoun: index === anchors.length - 2 && startsNoun(next),
+            isInLongPhrase: anchors.length > 2,
         };
-        return !crossesClause && weighGap(gap, evidence);
+        const fit = crossesClause ? 'impossible' : weighGap(gap, evidence);
+        evidence.oddGap += Number(fit === 'odd');
+        // Whoever selects just a verb and the end of its phrase means that phrase, whatever stands between them.
+        return (
+            fit === 'regular' || (fit === 'odd' && isWhole && afterVerb && (gap.afterTensedVerb || !isContent(right)))
+        );
     });
 }
 
-/** Whether a pair of words is more likely to have met by chance in a longer text than to be the phrase. */
+/** Whether two words are only grammar that the data happens to list: "he is", "to go", "have been". */
+function isMereGrammar(head: Token, second: Anchor): boolean {
+    const opensClause = head.wordClass === 'subject' || head.wordClass === 'pronoun' || head.text === 'to';
+    const isVerbGroup = head.wordClass === 'auxiliary' || second.word.wordClass === 'be' || second.word.text === 'not';
+    return second.before.length === 0 && (opensClause || isVerbGroup) && !head.text.startsWith('can');
+}
+
+/** Whether the words are more likely to have met by chance in a longer text than to be the phrase. */
 function isChanceMeeting({ meaning }: Candidate, { anchors }: Pattern, tokens: Token[], evidence: Evidence): boolean {
     const [head, second] = anchors;
-    if (
-        meaning?.startsWith(WEB_GLOSS) ||
-        (evidence.technical > 0 && evidence.insertion + evidence.inflectedOther > 1)
-    ) {
+    if (meaning?.startsWith(WEB_GLOSS)) {
         return true;
     }
     if (anchors.length !== 2) {
         return false;
     }
-    const opensClause =
-        head.word.wordClass === 'subject' || head.word.wordClass === 'pronoun' || head.word.text === 'to';
     // "the book in" has no verb for the phrasal verb "book in".
     const isNounBeforeParticle =
         followsDeterminer(tokens, head.place) &&
         head.before.length === 0 &&
         second.word.wordClass !== 'preposition' &&
         isParticleOrPreposition(second.word.wordClass);
-    return (
-        (opensClause && second.before.length === 0) ||
-        isNounBeforeParticle ||
-        evidence.variableLost + evidence.objectLost > 0
-    );
+    return isMereGrammar(head.word, second) || isNounBeforeParticle || evidence.variableLost + evidence.objectLost > 0;
+}
+
+/** Whether a word that differs from the headword's can't do so there. */
+function hasImpossibleForm(anchors: Anchor[], inflected: boolean[]): boolean {
+    const isInfinitive = anchors[0].word.text === 'to' && inflected[1];
+    const hasSubjectForOne = anchors.some(({ word }, index) => word.text === 'one' && inflected[index]);
+    return isInfinitive || (hasSubjectForOne && anchors.length < MIN_WORDS_WITH_SUBJECT);
 }
 
 /** Null when the text can't be a use of the phrase. */
@@ -124,7 +136,7 @@ export function align(candidate: Candidate, tokens: Token[]): Alignment | null {
     const evidence = noEvidence();
     const takenBefore = weighEnd(anchors[0].before, tokens[first - 1], evidence);
     const takenAfter = weighEnd(after, tokens[last + 1], evidence);
-    if (takenBefore === null || takenAfter === null || !weighGaps(pattern, tokens, evidence)) {
+    if (takenBefore === null || takenAfter === null) {
         return null;
     }
     // One fixed word makes a phrase only with "a" or "oneself": "a lot", "enjoyed themselves".
@@ -133,6 +145,10 @@ export function align(candidate: Candidate, tokens: Token[]): Alignment | null {
     }
     const [opens, closes] = [first === takenBefore, last + takenAfter === tokens.length - 1];
     const inflected = anchors.map(({ word, place }) => word.text !== tokens[place].text);
+    const isWhole = opens && closes;
+    if (hasImpossibleForm(anchors, inflected) || !weighGaps(pattern, tokens, isWhole, evidence)) {
+        return null;
+    }
     const meaning = candidate.meaning ?? '';
     evidence.fixedWord = anchors.length;
     evidence.atEdge = Number(opens) + Number(closes);
@@ -142,8 +158,7 @@ export function align(candidate: Candidate, tokens: Token[]): Alignment | null {
     evidence.technical = Number(meaning.startsWith('['));
     evidence.meaningLength = Math.log2(1 + meaning.length);
 
-    const isWhole = opens && closes;
     return !isWhole && isChanceMeeting(candidate, pattern, tokens, evidence)
         ? null
-        : { ...candidate, evidence, isWhole };
+        : { ...candidate, places: anchors.map(({ place }) => place), evidence };
 }

@@ -64,6 +64,7 @@ const CANDIDATES = `
 
 const BASES = `SELECT form, lower(base) AS base FROM json_each(?) CROSS JOIN dict_forms ON form = value`;
 
+const CANNOT = ['cannot', "can't", "couldn't"];
 const SHORT_BE = /'(?:s|m|re)$/;
 /** Comparatives hardly occur in phrases, while "letter" and "forest" would give "let" and "for". */
 const COMPARATIVE = /(?:er|est)$/;
@@ -73,8 +74,15 @@ function spellingsOf({ text, wordClass }: Token): string[] {
     if (wordClass === 'be') {
         return [...new Set([text, withoutClitic(text), 'be'])];
     }
+    if (CANNOT.includes(text)) {
+        return CANNOT;
+    }
     if (text.includes("'")) {
         return [...new Set([text, withoutClitic(text), ...(SHORT_BE.test(text) ? ['be'] : [])])];
+    }
+    // Dictionaries write "one" for the subject: "bite off more than one can chew".
+    if (wordClass === 'subject' || text === 'you') {
+        return [text, 'one'];
     }
     return wordClass === 'content' && !COMPARATIVE.test(text) ? [text, ...regularBases(text)] : [text];
 }

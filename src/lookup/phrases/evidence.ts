@@ -3,31 +3,35 @@
 /** In log-odds for each count. `npm run fit:phrases` fits them. */
 export const MATCH_WEIGHTS = {
     /** A fixed word of the headword that the text has. */
-    fixedWord: 3,
+    fixedWord: 2.4,
     /** The phrase opens the text, or closes it. */
-    atEdge: 1,
-    /** The first word is inflected. */
-    inflectedHead: -0.3,
+    atEdge: 1.17,
+    /** The first word is inflected, so a base form beats a headword such as "worked out". */
+    inflectedHead: 1.16,
     /** Another word is. */
-    inflectedOther: -1,
+    inflectedOther: -1.06,
     /** The text has the headword's article, or a word for its "one's" or "oneself". */
-    variableKept: 1,
+    variableKept: 1.01,
     /** It has another determiner in that place, or none, or lacks the headword's opening "be" or "to". */
-    variableLost: -1,
+    variableLost: -1.12,
+    /** The headword has "my" where the text has "her", or "sb" where it has "it". */
+    otherPerson: -0.99,
     /** The text has an object where the headword has "sb" or "sth" inside it. */
-    objectFilled: -0.7,
+    objectFilled: -0.94,
     /** The headword ends in such a placeholder. */
-    objectAfter: -0.5,
+    objectAfter: -1.02,
     /** The text has nothing where the headword has one inside it. */
-    objectLost: -2,
+    objectLost: -2.05,
     /** Words stand inside the phrase where the headword has no place for them. */
-    insertion: -0.5,
+    insertion: -0.47,
+    /** Those words are no object or modifier that the grammar knows. */
+    oddGap: -2,
     /** Each word that stands inside the phrase. */
-    gapWord: -0.2,
+    gapWord: -0.19,
     /** The meaning opens with a field label. */
-    technical: -1,
+    technical: -1.01,
     /** Each doubling of the meaning's length, which grows with how much a phrase is used. */
-    meaningLength: 0.2,
+    meaningLength: 0.33,
 };
 
 /** How many times each sign is seen. */

@@ -1,5 +1,5 @@
 import type { Evidence } from '@/lookup/phrases/evidence';
-import type { Token } from '@/lookup/phrases/tokens';
+import { ELLIPSIS, isContent, type Token } from '@/lookup/phrases/tokens';
 import { introducesNoun, isParticleOrPreposition, standsForNoun } from '@/lookup/phrases/word-classes';
 
 // The grammar of what may stand between two fixed words of a phrase.
@@ -18,6 +18,8 @@ export type Gap = {
     afterTensedVerb: boolean;
     /** Whether the right one ends the phrase, and the text goes on with a noun that it may govern. */
     governsNoun: boolean;
+    /** Whether the phrase has three fixed words or more, which seldom meet by chance. */
+    isInLongPhrase: boolean;
 };
 
 /** Verbs that take their meaning from the noun after them, which is often modified: "pay close attention". */
@@ -25,24 +27,32 @@ const LIGHT_VERBS = new Set('make take give have do get pay keep put play set lo
 
 const MAX_MODIFIERS = 2;
 
+/** No object ends in such a word: "had conferred on" is not "have sth on". */
+const PARTICIPLE = /..[^e]ed$/;
+
+const PEOPLE = new Set(['sb', 'somebody', 'someone', 'me', 'you', 'him', 'her', 'us']);
+const THINGS = new Set(['sth', 'something', 'it', 'this', 'that']);
+
 const isPossessive = ({ text, wordClass }: Token): boolean => wordClass === 'possessive' || text.endsWith("'s");
 const isAdverb = ({ wordClass }: Token): boolean => wordClass === 'adverb';
-const isContent = ({ wordClass }: Token): boolean => wordClass === 'content';
 
 /** Whether the words may be one object, such as "it all" or "her old car", with any adverb or particle after it. */
 function isObject(words: Token[]): boolean {
     const last = words.length - 1;
-    return words.every(({ text, wordClass }, place) => {
-        if (introducesNoun(wordClass)) {
-            const dangles = place === last && wordClass !== 'determiner' && text !== 'her';
-            return !dangles && (place === 0 || !isContent(words[place - 1]));
-        }
-        if (standsForNoun(wordClass)) {
-            return place === 0 || wordClass === 'placeholder' || text === 'one' || words[place - 1].text === 'of';
-        }
-        const joins = (text === 'of' || text === 'and' || text === 'but') && place > 0 && place < last;
-        return joins || wordClass === 'content' || wordClass === 'adverb' || (text === 'back' && place > 0);
-    });
+    return (
+        !PARTICIPLE.test(words[last].text) &&
+        words.every(({ text, wordClass }, place) => {
+            if (introducesNoun(wordClass)) {
+                const dangles = place === last && wordClass !== 'determiner' && text !== 'her';
+                return !dangles && (place === 0 || !isContent(words[place - 1]));
+            }
+            if (standsForNoun(wordClass)) {
+                return place === 0 || wordClass === 'placeholder' || text === 'one' || words[place - 1].text === 'of';
+            }
+            const joins = (text === 'of' || text === 'and' || text === 'but') && place > 0 && place < last;
+            return joins || wordClass === 'content' || wordClass === 'adverb' || (text === 'back' && place > 0);
+        })
+    );
 }
 
 /** Whether the words may stand before a noun or an adjective: "an important", "very". */
@@ -52,14 +62,20 @@ function areModifiers(words: Token[]): boolean {
     return modifiers.filter(isContent).length <= MAX_MODIFIERS && modifiers.every((w) => isContent(w) || isAdverb(w));
 }
 
+/** Without such a sign, "high quality school" would be a use of "high school". */
+function isSurelyVerb({ left, afterTensedVerb, isInLongPhrase }: Gap): boolean {
+    return afterTensedVerb || isInLongPhrase || LIGHT_VERBS.has(left.text);
+}
+
 /** Whether a verb may be parted from the rest of its phrase by this object. */
-function allowsObject({ words, right, afterVerb, afterTensedVerb, governsNoun, left }: Gap): boolean {
+function allowsObject(gap: Gap): boolean {
+    const { words, right, afterVerb, governsNoun } = gap;
     if (!afterVerb || !isObject(words)) {
         return false;
     }
     const isPronoun = words.length === 1 && !isContent(words[0]);
     if (!isParticleOrPreposition(right.wordClass)) {
-        return isPronoun || (words.some(isContent) && (afterTensedVerb || LIGHT_VERBS.has(left.text)));
+        return isPronoun || (words.some(isContent) && isSurelyVerb(gap));
     }
     // In "read the book in the garden", "in" belongs to the garden.
     return !governsNoun || (right.wordClass === 'particle' && isPronoun);
@@ -78,8 +94,7 @@ function allowsInsertion(gap: Gap): boolean {
         const hasDeterminer = introducesNoun(words[0].wordClass);
         // "in the time" is not "in time", but "put me at my ease" is "put at ease".
         const afterPreposition = isParticleOrPreposition(left.wordClass) && (!hasDeterminer || isPossessive(words[0]));
-        const afterVerb = gap.afterVerb && (hasDeterminer || gap.afterTensedVerb || LIGHT_VERBS.has(left.text));
-        return expected.length > 0 || afterPreposition || afterVerb;
+        return expected.length > 0 || afterPreposition || (gap.afterVerb && (hasDeterminer || isSurelyVerb(gap)));
     }
     return allowsObject(gap);
 }
@@ -92,28 +107,43 @@ export function fills(variable: Token, word: Token): boolean {
     return variable.wordClass === 'possessive' ? isPossessive(word) : word.wordClass === variable.wordClass;
 }
 
-/** Adds what the gap shows to the evidence. False when English does not allow it. */
-export function weighGap(gap: Gap, evidence: Evidence): boolean {
-    const takesObject = gap.expected.some(({ wordClass }) => wordClass === 'placeholder');
+/** Whether the headword speaks of another person or thing than the text: "my" for "her", or "sb" for "it". */
+export function differsInPerson(variable: Token, { text }: Token): boolean {
+    if (variable.wordClass === 'placeholder') {
+        return (PEOPLE.has(variable.text) && THINGS.has(text)) || (THINGS.has(variable.text) && PEOPLE.has(text));
+    }
+    const standsForAnyone = variable.text.endsWith("'s") || variable.text === 'oneself';
+    return variable.wordClass !== 'article' && !standsForAnyone && variable.text !== text;
+}
+
+/** Adds what the gap shows to the evidence, and says how well it follows the grammar. */
+export function weighGap(gap: Gap, evidence: Evidence): 'regular' | 'odd' | 'impossible' {
+    const placeholder = gap.expected.find(({ wordClass }) => wordClass === 'placeholder');
     let { words } = gap;
     for (const variable of gap.expected.filter(({ wordClass }) => wordClass !== 'placeholder')) {
         // After an object, the variable word is the last that fits: "give the man the slip".
         const fitting = words.filter((word) => fills(variable, word));
-        const kept = fitting[takesObject ? fitting.length - 1 : 0];
+        const kept = fitting[placeholder ? fitting.length - 1 : 0];
         if (!kept && variable.wordClass === 'reflexive') {
-            return false;
+            return 'impossible';
         }
         evidence[kept ? 'variableKept' : 'variableLost']++;
+        evidence.otherPerson += Number(!!kept && differsInPerson(variable, kept));
         words = words.filter((word) => word !== kept);
     }
     evidence.gapWord += words.length;
     if (words.length === 0) {
-        evidence.objectLost += Number(takesObject);
-        return true;
+        evidence.objectLost += Number(!!placeholder);
+        return 'regular';
     }
-    evidence[takesObject ? 'objectFilled' : 'insertion']++;
-    if (takesObject) {
-        return isObject(words) && (gap.afterVerb || !isContent(gap.left) || !isContent(gap.right));
+    if (!placeholder) {
+        evidence.insertion++;
+        return allowsInsertion({ ...gap, words }) ? 'regular' : 'odd';
     }
-    return allowsInsertion({ ...gap, words });
+    evidence.objectFilled++;
+    evidence.otherPerson += Number(words.length === 1 && differsInPerson(placeholder, words[0]));
+    // In a frame such as "not only ... but also", the ellipsis stands for anything at all.
+    const isInFrame = !isContent(gap.left) && !isContent(gap.right);
+    const mayTakeObject = gap.afterVerb || !isContent(gap.left) || !isContent(gap.right);
+    return (isInFrame && placeholder.text === ELLIPSIS) || (mayTakeObject && isObject(words)) ? 'regular' : 'odd';
 }

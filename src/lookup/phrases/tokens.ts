@@ -10,6 +10,8 @@ export type Token = {
     clause: number;
 };
 
+export const ELLIPSIS = '...';
+
 /** A word with its inner apostrophes, an ellipsis, or a mark that ends a clause. */
 const PIECE = /[a-z0-9]+(?:'[a-z]+)*|\.{2,}|[.,;:!?—]/g;
 const ABBREVIATION_STOP = /\b(sb|sth|mr|mrs|ms|dr|st|prof)\.(?!\.)/g;
@@ -23,12 +25,17 @@ export function tokenise(text: string): Token[] {
         if (STARTS_WORD.test(piece)) {
             tokens.push({ text: piece, wordClass: classOf(piece), clause });
         } else if (piece.length > 1) {
-            tokens.push({ text: '...', wordClass: 'placeholder', clause });
+            tokens.push({ text: ELLIPSIS, wordClass: 'placeholder', clause });
         } else {
             clause++;
         }
     }
     return tokens;
+}
+
+/** Whether the token is a noun, a verb or an adjective. */
+export function isContent({ wordClass }: Token): boolean {
+    return wordClass === 'content';
 }
 
 /** Whether a phrase key leaves the token out. */

@@ -20,14 +20,15 @@ const CLOSED_CLASSES = {
     particle: ADVERB_PARTICLES,
     twoWayParticle: TWO_WAY_PARTICLES,
     preposition: PREPOSITIONS,
-    determiner: split('this that these those some any no all every each both another much many more most such'),
+    determiner: split('this that these those some any no all every each both another much many more most such several'),
     pronoun: split('me you him it us them one everything anything nothing everyone anyone everybody anybody nobody'),
     subject: split('i he she we they there'),
     be: split("be am is are was were been being isn't aren't wasn't weren't"),
     auxiliary: split(`will would can could shall should may might must cannot won't wouldn't can't couldn't shouldn't
         don't doesn't didn't hasn't haven't hadn't`),
     conjunction: split('and or but if because when while although though unless which who whom where whether nor'),
-    adverb: split('not never always often also just still even quite very too so rather right straight already well'),
+    adverb: split(`not never always often also just still even quite very too so rather right straight already well
+        again ever almost soon now then here today yesterday tomorrow later`),
 };
 
 /** `content` is every word of an open class: a noun, a verb or an adjective. */
