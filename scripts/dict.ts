@@ -1,6 +1,5 @@
 import { CommandError } from './dict/command-error';
-import { importCommand } from './dict/import-command';
-import { queryCommand } from './dict/query-command';
+import { readImportArguments } from './dict/import-arguments';
 import { userPath } from './node/files';
 
 // The dict command: the app's own import and lookup, on a computer.
@@ -10,7 +9,17 @@ const USAGE = `Usage:
   npm run -s dict -- lookup DB [--json] [QUERY…]     look words up
   npm run -s dict -- suggest DB [--json] [PREFIX…]   list suggestions
 
-With no query, each line of standard input is one.`;
+With no query, each line of standard input is one.
+
+For a CSV without the header "word,translation", or not in UTF-8, import takes:
+  --word N --translation N      the two columns, numbered from 1
+  --from-row N                  the first row to import; 1 unless given
+  --encoding utf-8|gbk|utf-16   UTF-8 unless given`;
+
+/* eslint-disable @typescript-eslint/no-require-imports -- loading only the chosen command saves a part of a second */
+const loadImport = (): typeof import('./dict/import-command') => require('./dict/import-command');
+const loadQuery = (): typeof import('./dict/query-command') => require('./dict/query-command');
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Headwords such as "-gate" start with a hyphen, so all but the two options are operands, with or without `--`. */
 function operandsOf(args: string[]): string[] {
@@ -25,10 +34,14 @@ async function main(args: string[]): Promise<void> {
 
     if (args.includes('--help')) {
         console.log(USAGE);
-    } else if (command === 'import' && rest.length === 1) {
-        await importCommand(userPath(path), userPath(rest[0]), json);
+    } else if (command === 'import') {
+        const { files, choices } = readImportArguments(args.slice(args.indexOf(command) + 1));
+        if (files.length !== 2) {
+            throw new CommandError(USAGE);
+        }
+        await loadImport().importCommand(userPath(files[0]), userPath(files[1]), choices, json);
     } else if ((command === 'lookup' || command === 'suggest') && path !== undefined) {
-        await queryCommand(command, userPath(path), rest, json);
+        await loadQuery().queryCommand(command, userPath(path), rest, json);
     } else {
         throw new CommandError(USAGE);
     }

@@ -17,10 +17,12 @@ export function openSqliteInWorker(path: string): SqlDatabase {
     let lastId = 0;
     let crash: string | undefined;
     worker.on('message', (reply: Reply) => waiting.get(reply.id)?.(reply));
-    worker.on('error', ({ message }) => {
-        crash = message;
+    function fail(message: string): void {
+        crash ??= message;
         waiting.forEach((settle, id) => settle({ id, error: crash }));
-    });
+    }
+    worker.on('error', (error) => fail(String(error.message ?? error)));
+    worker.on('exit', () => fail('The database thread ended.'));
 
     async function call<Value>(method: Call['method'], sql = '', params?: SqlValue[]): Promise<Value> {
         const id = ++lastId;
@@ -42,11 +44,14 @@ export function openSqliteInWorker(path: string): SqlDatabase {
 }
 
 if (!isMainThread && require.main === module) {
-    const db = openSqlite(workerData);
-    parentPort?.on('message', ({ id, method, sql, params }: Call) => {
-        db[method](sql, params).then(
-            (value) => parentPort?.postMessage({ id, value } satisfies Reply),
-            ({ message }: Error) => parentPort?.postMessage({ id, error: message } satisfies Reply),
-        );
+    let db: SqlDatabase | undefined;
+    parentPort?.on('message', async ({ id, method, sql, params }: Call) => {
+        try {
+            // Opened here, a file that can't be made fails its first call with SQLite's message.
+            db ??= openSqlite(workerData);
+            parentPort?.postMessage({ id, value: await db[method](sql, params) } satisfies Reply);
+        } catch (error) {
+            parentPort?.postMessage({ id, error: (error as Error).message } satisfies Reply);
+        }
     });
 }

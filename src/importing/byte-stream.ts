@@ -1,4 +1,5 @@
 import { ImportError } from '@/importing/import-error';
+import { DiskFullError } from '@/models/disk-full';
 import type { ByteReader, PickedFile } from '@/models/files';
 
 // Reads a picked file piece by piece.
@@ -6,9 +7,11 @@ import type { ByteReader, PickedFile } from '@/models/files';
 /** Gives the next piece, never an empty one, or null at the end. */
 export type ByteStream = () => Promise<Uint8Array | null>;
 
-/** Handles a failed open or read: the file's provider can't serve it. */
-function refuseUnreadable(): never {
-    throw new ImportError({ reason: 'unreadable' });
+/** Handles a failed open or read: the file's provider can't serve it, unless opening had to copy it and ran out of space. */
+function refuseUnreadable(error: unknown): never {
+    throw error instanceof ImportError || error instanceof DiskFullError
+        ? error
+        : new ImportError({ reason: 'unreadable' });
 }
 
 /** Opens the file for the length of `work`. */

@@ -1,3 +1,4 @@
+import { DiskFullError } from '@/models/disk-full';
 import type { ImportFailure } from '@/models/import';
 
 // Carries an expected failure out of the import's depths; `failureOf` turns it back into data.
@@ -11,8 +12,8 @@ export class ImportError extends Error {
     }
 }
 
-// Native modules pass on only the text of SQLite's and the system's errors.
-const DISK_FULL = /disk is full|no space left|enough space|out of space|ENOSPC|EDQUOT|quota/i;
+// Native modules pass on only the text of an error. SQLite's own words and Node's codes are never translated.
+const DISK_FULL = /disk is full|ENOSPC|EDQUOT/i;
 const DAMAGED = /malformed|not a database|unsupported file format/i;
 
 /** The failure to show for anything that an import threw. */
@@ -21,8 +22,10 @@ export function failureOf(error: unknown): ImportFailure {
         return error.failure;
     }
     const detail = (error as Error | null)?.message ?? String(error);
-    if (DISK_FULL.test(detail)) {
-        return { reason: 'diskFull' };
+    if (DAMAGED.test(detail)) {
+        return { reason: 'damaged' };
     }
-    return DAMAGED.test(detail) ? { reason: 'damaged' } : { reason: 'unexpected', detail };
+    return error instanceof DiskFullError || DISK_FULL.test(detail)
+        ? { reason: 'diskFull' }
+        : { reason: 'unexpected', detail };
 }

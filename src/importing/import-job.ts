@@ -4,6 +4,7 @@ import { openContent } from '@/importing/content';
 import { failureOf } from '@/importing/import-error';
 import { measureLimits } from '@/importing/size-limits';
 import { checkSource, type Source } from '@/importing/source';
+import { createTally } from '@/importing/tally';
 import { createTracker, type ImportWatcher, type Tracker } from '@/importing/tracker';
 import type { ByteReader, DictionaryFolder, PickedFile } from '@/models/files';
 import type { CsvChoices, ImportFailure, ImportFormat, ImportOutcome, ImportSummary } from '@/models/import';
@@ -26,7 +27,7 @@ export type ImportRequest = ImportWatcher & {
 };
 
 /** What damage inside a zip can look like, before its checksum is reached. */
-const GARBLED: ImportFailure['reason'][] = ['notUtf8', 'damagedRow', 'unclosedQuote'];
+const GARBLED: ImportFailure['reason'][] = ['notUtf8', 'wrongEncoding', 'damagedRow', 'unclosedQuote', 'strayQuote'];
 
 /** The source's bytes, with each piece counted against the limits and reported. */
 function metered({ bytes, size, format }: Source, checkSize: (size: number) => void, tracker: Tracker): ByteStream {
@@ -42,31 +43,27 @@ function metered({ bytes, size, format }: Source, checkSize: (size: number) => v
 }
 
 async function importFrom(reader: ByteReader, request: ImportRequest): Promise<ImportSummary> {
-    const tracker = createTracker(request);
     const source = checkSource(await openContent(reader, request.file), request.expectedFormat, request.choices);
-    const checkSize = await measureLimits(request.folder, source.format);
-    checkSize(source.size ?? 0);
-    tracker.step({ totalBytes: source.size, zipped: source.zipMember !== null });
-    await request.onStart?.(source.format);
+    const { format, size, zipMember } = source;
+    const checkSize = await measureLimits(request.folder, format);
+    checkSize(size ?? 0);
+    const tracker = createTracker(request, format);
+    tracker.step({ totalBytes: size, zipped: zipMember !== null });
+    await request.onStart?.(format);
 
+    const tally = createTally();
     const bytes = metered(source, checkSize, tracker);
-    const entries = await buildDictionary(source, bytes, request, tracker).catch(async (error: unknown) => {
-        const suspectsZip = source.zipMember !== null && GARBLED.includes(failureOf(error).reason);
-        while (suspectsZip && (await bytes())) {
-            // Reading on to the checksum tells a damaged zip from a bad CSV in a sound one.
-        }
-        throw error;
-    });
+    const counts = await buildDictionary({ ...source, bytes }, request, tracker, tally).catch(
+        async (error: unknown) => {
+            const suspectsZip = zipMember !== null && GARBLED.includes(failureOf(error).reason);
+            while (suspectsZip && (await bytes())) {
+                // Reading on to the checksum tells a damaged zip from a bad CSV in a sound one.
+            }
+            throw error;
+        },
+    );
     tracker.step({});
-    const summary = {
-        format: source.format,
-        entries,
-        untranslated: 0,
-        merged: 0,
-        skipped: tracker.skipped(),
-        ignoredColumns: [],
-        zipMember: source.zipMember,
-    };
+    const summary = { format, ...counts, skipped: tally.skipped(), ignoredColumns: tally.ignoredColumns(), zipMember };
     await request.publish?.(summary);
     return summary;
 }

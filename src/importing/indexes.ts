@@ -1,8 +1,7 @@
 import { ImportError } from '@/importing/import-error';
-import type { Tracker } from '@/importing/tracker';
 import type { SqlDatabase } from '@/models/sql';
 
-// The two indexes that lookups need, and the work that rests on them: dropping repeats and counting.
+// The two indexes that lookups need.
 
 const INDEXED_COLUMNS = ['word', 'sw'] as const;
 
@@ -41,44 +40,14 @@ export function usefulIndexes(indexes: TableIndex[]): TableIndex[] {
     return INDEXED_COLUMNS.flatMap((column) => usable.find(({ serves }) => serves === column) ?? []);
 }
 
-const REPEATS = `
-    SELECT id FROM (
-        SELECT entry.rowid AS id, row_number() OVER (PARTITION BY entry.word COLLATE BINARY ORDER BY entry.rowid) AS nth
-        FROM (SELECT word FROM stardict GROUP BY word COLLATE NOCASE HAVING count(*) > 1) AS alike
-        CROSS JOIN stardict AS entry ON entry.word = alike.word COLLATE NOCASE
-    ) WHERE nth > 1`;
-
-/** Keeps the first row of each word, and gives how many it removed. */
-async function removeRepeats(db: SqlDatabase, tracker: Tracker): Promise<number> {
-    // Counting takes under half the time of grouping, and most files have no two words alike.
-    const [{ alike }] = await db.all<{ alike: number }>(
-        'SELECT (SELECT count(*) FROM stardict) - (SELECT count(DISTINCT word COLLATE NOCASE) FROM stardict) AS alike',
-    );
-    if (alike === 0) {
-        return 0;
-    }
-    const [{ count, first }] = await db.all<{ count: number; first: number }>(
-        `SELECT count(*) AS count, min(id) AS first FROM (${REPEATS})`,
-    );
-    if (count > 0) {
-        tracker.skip('repeatedWord', first, count);
-        tracker.step({});
-        await db.exec(`DELETE FROM stardict WHERE rowid IN (${REPEATS})`);
-    }
-    return count;
-}
-
-/** Builds the indexes that the table lacks and removes repeated words. Gives how many rows that removed. */
-export async function indexEntries(db: SqlDatabase, tracker: Tracker): Promise<number> {
+/** Builds the index on this column, unless the table came with one. */
+export async function ensureIndex(db: SqlDatabase, column: (typeof INDEXED_COLUMNS)[number]): Promise<void> {
     const present = usefulIndexes(await listIndexes(db));
-    for (const column of INDEXED_COLUMNS.filter((name) => !present.some(({ serves }) => serves === name))) {
-        tracker.enter('indexing');
+    if (!present.some(({ serves }) => serves === column)) {
         const wanted = `stardict_${column}`;
         const name = present.some((index) => index.name.toLowerCase() === wanted) ? `${wanted}_nocase` : wanted;
         await db.exec(`CREATE INDEX ${name} ON stardict (${column} COLLATE NOCASE)`);
     }
-    tracker.enter('indexing');
-    return present.some(({ isUnique }) => isUnique) ? 0 : removeRepeats(db, tracker);
 }
 
 /** Fails unless the table and both indexes hold exactly the expected rows. */

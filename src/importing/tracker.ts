@@ -1,7 +1,8 @@
 import { ImportError } from '@/importing/import-error';
-import type { ImportProgress, ImportStage, SkippedRows, SkipReason } from '@/models/import';
+import { secondsLeft } from '@/importing/time-left';
+import type { ImportFormat, ImportProgress, ImportStage } from '@/models/import';
 
-// An import's running state: its progress, its skipped rows, and whether it has been cancelled.
+// An import's running state: its progress, and whether it has been cancelled.
 
 export type ImportWatcher = { onProgress(progress: ImportProgress): void; isCancelled(): boolean };
 
@@ -10,8 +11,6 @@ export type Tracker = {
     step(change: Partial<ImportProgress>): void;
     /** Starts a stage whose length isn't known yet. */
     enter(stage: ImportStage): void;
-    skip(reason: SkipReason, first: number, count?: number): void;
-    skipped(): SkippedRows[];
 };
 
 export const FIRST_PROGRESS: ImportProgress = {
@@ -24,31 +23,19 @@ export const FIRST_PROGRESS: ImportProgress = {
     secondsLeft: null,
 };
 
-/** Makes the tracker for one import. */
-export function createTracker(watcher: ImportWatcher): Tracker {
+/** Makes the tracker for one import, whose clock starts now. */
+export function createTracker(watcher: ImportWatcher, format: ImportFormat): Tracker {
+    const startedAt = Date.now();
     let progress = FIRST_PROGRESS;
-    const skipped = new Map<SkipReason, SkippedRows>();
 
     function step(change: Partial<ImportProgress>): void {
         if (watcher.isCancelled()) {
             throw new ImportError({ reason: 'cancelled' });
         }
         progress = { ...progress, ...change };
+        progress.secondsLeft = secondsLeft(format, progress, (Date.now() - startedAt) / 1000);
         watcher.onProgress(progress);
     }
 
-    return {
-        step,
-        enter: (stage) => step({ stage, fraction: null }),
-        skip(reason, first, count = 1) {
-            const before = skipped.get(reason);
-            skipped.set(reason, {
-                reason,
-                count: (before?.count ?? 0) + count,
-                first: before?.first ?? first,
-                words: [],
-            });
-        },
-        skipped: () => [...skipped.values()].sort((a, b) => a.first - b.first),
-    };
+    return { step, enter: (stage) => step({ stage, fraction: null }) };
 }

@@ -91,6 +91,7 @@ export type ImportFailure =
               | 'incomplete'
               | 'diskFull'
               | 'tooLarge'
+              | 'liveWal'
               | 'webPage'
               | 'lfsPointer'
               | 'zipContents'
@@ -99,6 +100,7 @@ export type ImportFailure =
     | { reason: 'archive' | 'spreadsheet' | 'document' | 'picture' | 'otherDictionary'; type: string }
     /** `line` is the row as a spreadsheet numbers it. */
     | { reason: 'unclosedQuote' | 'strayQuote' | 'damagedRow' | 'cutOff' | 'rowTooLong'; line: number }
+    | { reason: 'entryTooLong'; word: string }
     | { reason: 'wrongEncoding'; encoding: string }
     | { reason: 'noMeanings'; format: ImportFormat }
     | { reason: 'allSkipped'; format: ImportFormat; why: SkipReason; first: number }

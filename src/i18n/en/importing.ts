@@ -41,6 +41,10 @@ const failure: Record<ImportFailure['reason'], string> = {
     cutOff: 'This file is incomplete: it stops in the middle of row {{line}}. Download or copy it again. If that row is whole, add a line break after it.',
     rowTooLong:
         'Row {{line}} is over the limit of 1 MiB a row. The file may be damaged by a quote (") that is never closed.',
+    entryTooLong:
+        'The rows for "{{word}}" add up to over a million characters. Check that the word column is the right one.',
+    liveWal:
+        "Some of this database's rows are still in the -wal file beside it. Close the program that has it open, then try again.",
     tooLarge: 'This file is over the limit of 4 GiB, unpacked.',
     noSpace: 'Not enough storage. This import needs {{neededMb}} MB, and {{freeMb}} MB is free.',
     diskFull: 'Not enough storage. Free some space, then import the file again.',
@@ -65,7 +69,6 @@ const failure: Record<ImportFailure['reason'], string> = {
 export const importing = {
     stage,
     skip,
-    firstLine: 'first at row {{first}}',
     firstRow: 'first at row {{first}}',
     untranslated: 'No Chinese meaning',
     merged: 'Repeats joined to their word',

@@ -7,10 +7,13 @@ import type { CsvColumns } from '@/models/import';
 
 const FIELDS = ['word', ...TEXT_COLUMNS, ...NUMBER_COLUMNS] as const;
 
-export type Field = (typeof FIELDS)[number];
+/** An index past the end of any row. Hermes reads one several times quicker than it reads -1. */
+const ABSENT = 2 ** 21;
+
+type Field = (typeof FIELDS)[number];
 
 export type Columns = {
-    /** Each field's index among a row's cells, or -1. */
+    /** Each field's index among a row's cells, or ABSENT. */
     places: Record<Field, number>;
     /** The header's cells; none if the file has no header. */
     names: string[];
@@ -30,7 +33,9 @@ export function isHeader(cells: string[]): boolean {
 export function columnsNamed(header: string[]): Columns {
     const names = header.map(normalise);
     return {
-        places: Object.fromEntries(FIELDS.map((field) => [field, names.indexOf(field)])) as Columns['places'],
+        places: Object.fromEntries(
+            FIELDS.map((field) => [field, names.includes(field) ? names.indexOf(field) : ABSENT]),
+        ) as Columns['places'],
         names: header.map((name) => name.trim()),
         bounded: true,
         padded: header.some((name) => name !== name.trim()),
@@ -42,7 +47,7 @@ export function columnsChosen({ word, translation }: CsvColumns, header: string[
     const { places, names } = columnsNamed(header);
     const taken = [word - 1, translation - 1];
     for (const field of FIELDS.filter((name) => taken.includes(places[name]))) {
-        places[field] = -1;
+        places[field] = ABSENT;
     }
     return { places: { ...places, word: taken[0], translation: taken[1] }, names, bounded: false, padded: true };
 }

@@ -1,4 +1,4 @@
-import { INSERT_ROWS } from '@/importing/csv/rows';
+import { INSERT_ROWS } from '@/importing/csv/insert';
 
 import { importResult, withReads } from '../../../test/support/dictionary';
 import { numberedCsv } from '../../../test/support/fixtures';
@@ -59,7 +59,7 @@ test('every column is stored, and escapes are decoded in each text one', async (
     ]);
 });
 
-test('skipped rows are counted by reason, each with its first line', async () => {
+test('skipped rows are counted by reason, each with its first row as a spreadsheet numbers it, and its words', async () => {
     const lines = [
         'word,translation',
         'us,我们',
@@ -69,8 +69,8 @@ test('skipped rows are counted by reason, each with its first line', async () =>
         '"a\nb",换行',
         'a\\nb,换行',
         'pear,梨,梨树',
-        'us,重复',
-        'US,重复',
+        'us,我们',
+        'US,美国',
         'word,词',
         '007,零零七',
     ];
@@ -82,11 +82,11 @@ test('skipped rows are counted by reason, each with its first line', async () =>
         '007零零七',
     ]);
     expect(entries).toBe(4);
-    expect(skipped).toMatchObject([
-        { reason: 'emptyWord', count: 2, first: 4 },
-        { reason: 'lineBreakInWord', count: 2, first: 6 },
-        { reason: 'extraCells', count: 1, first: 9 },
-        { reason: 'repeatedWord', count: 2, first: 10 },
+    expect(skipped).toEqual([
+        { reason: 'emptyWord', count: 2, first: 4, words: [] },
+        { reason: 'lineBreakInWord', count: 2, first: 6, words: ['a b'] },
+        { reason: 'extraCells', count: 1, first: 8, words: ['pear'] },
+        { reason: 'repeatedWord', count: 2, first: 9, words: ['us', 'US'] },
     ]);
 });
 

@@ -15,19 +15,18 @@ export type CsvParser = {
     push(text: string): void;
     /** Takes the end of the file. */
     end(): void;
-    /** The line on which the unfinished row starts. */
-    line(): number;
+    /** The number of the unfinished row. */
+    row(): number;
 };
 
-/** Takes a row's cells, the line on which it starts, and its text as it was written. */
-type RowHandler = (cells: string[], line: number, text: string) => void;
+/** Rows are numbered as in a spreadsheet, where one whose cell `spansLines` counts once. `text` is as it was written. */
+export type RowHandler = (cells: string[], row: number, text: string, spansLines: boolean) => void;
 
-/** Makes a parser that gives each row, blank ones too. */
-export function createCsvParser(separator: string, onRow: RowHandler): CsvParser {
+/** Makes a parser that gives each row, blank ones too. A last row with no line end goes to `onLastRow`. */
+export function createCsvParser(separator: string, onRow: RowHandler, onLastRow = onRow): CsvParser {
     let partialLine = '';
     let endedOnCr = false;
-    let nextLine = 1;
-    let rowLine = 1;
+    let row = 1;
     // Of a row whose quoted cell runs on past a line's end: its cells, that cell and its lines so far.
     let cells: string[] = [];
     let openCell: string | null = null;
@@ -35,7 +34,7 @@ export function createCsvParser(separator: string, onRow: RowHandler): CsvParser
 
     function checkSize(text: string): void {
         if (text.length > ALWAYS_FITS_CHARS && utf8fromStringLoose(text).length > MAX_ROW_BYTES) {
-            throw new ImportError({ reason: 'rowTooLong', line: rowLine });
+            throw new ImportError({ reason: 'rowTooLong', line: row });
         }
     }
 
@@ -66,18 +65,18 @@ export function createCsvParser(separator: string, onRow: RowHandler): CsvParser
             cells.push(line.slice(from - 1, end));
         } else {
             // This quote opens a later row's cell. Reading on would swallow the rows between.
-            throw new ImportError({ reason: 'unclosedQuote', line: rowLine });
+            throw new ImportError({ reason: 'unclosedQuote', line: row });
         }
         openCell = null;
         return end;
     }
 
     /** Adds a line's cells to the row, and tells whether the row is complete. */
-    function takeCells(line: string, firstQuote: number): boolean {
+    function takeCells(line: string): boolean {
         const length = line.length;
         let start = openCell === null ? 0 : takeQuoted(line, 0) + 1;
         while (openCell === null && start <= length) {
-            const quote = start === 0 ? firstQuote : line.indexOf('"', start);
+            const quote = line.indexOf('"', start);
             if (quote === -1) {
                 cells = cells.concat(line.slice(start).split(separator));
                 break;
@@ -104,22 +103,41 @@ export function createCsvParser(separator: string, onRow: RowHandler): CsvParser
         return openCell === null;
     }
 
-    function takeLine(line: string): void {
-        nextLine++;
-        const firstQuote = line.indexOf('"');
-        if (firstQuote === -1 && openCell === null && line.length <= ALWAYS_FITS_CHARS) {
-            onRow(line.split(separator), rowLine, line);
-        } else if (takeCells(line, firstQuote)) {
-            rowText += line;
-            checkSize(rowText);
-            onRow(cells, rowLine, rowText);
+    /** The cells of a line whose quotes, if any, each enclose one whole cell; null for any other line. */
+    function simpleCells(line: string): string[] | null {
+        if (!line.includes('"')) {
+            return line.split(separator);
+        }
+        // Each quoted cell shrinks to one quote while the line is split, and is then put back.
+        const parts = line.split('"');
+        let outside = parts[0];
+        for (let index = 2; index < parts.length; index += 2) {
+            outside += '"' + parts[index];
+        }
+        const found = outside.split(separator);
+        for (let index = 1, at = -1; index < parts.length; index += 2) {
+            at = found.indexOf('"', at + 1);
+            if (at === -1) {
+                return null;
+            }
+            found[at] = parts[index];
+        }
+        return found;
+    }
+
+    function takeLine(line: string, handle: RowHandler): void {
+        const simple = openCell === null && line.length <= ALWAYS_FITS_CHARS ? simpleCells(line) : null;
+        if (simple) {
+            handle(simple, row++, line, false);
+        } else if (takeCells(line)) {
+            const text = rowText + line;
+            checkSize(text);
+            handle(cells, row++, text, rowText !== '');
             cells = [];
             rowText = '';
         } else {
             rowText += line + '\n';
-            return;
         }
-        rowLine = nextLine;
     }
 
     return {
@@ -129,22 +147,23 @@ export function createCsvParser(separator: string, onRow: RowHandler): CsvParser
             }
             const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
             endedOnCr = text[text.length - 1] === '\r';
-            const lines = fresh.split('\r\n').join('\n').split('\r').join('\n').split('\n');
+            const unified = fresh.includes('\r') ? fresh.split('\r\n').join('\n').split('\r').join('\n') : fresh;
+            const lines = unified.split('\n');
             lines[0] = partialLine + lines[0];
             partialLine = lines.pop() as string;
             for (let index = 0; index < lines.length; index++) {
-                takeLine(lines[index]);
+                takeLine(lines[index], onRow);
             }
             checkSize(rowText + partialLine);
         },
         end() {
             if (partialLine !== '') {
-                takeLine(partialLine);
+                takeLine(partialLine, onLastRow);
             }
             if (openCell !== null) {
-                throw new ImportError({ reason: 'unclosedQuote', line: rowLine });
+                throw new ImportError({ reason: 'unclosedQuote', line: row });
             }
         },
-        line: () => rowLine,
+        row: () => row,
     };
 }

@@ -1,33 +1,24 @@
-import { stripKeys } from '@/dictionary-file/keys';
-import { decodeEscapes, readNumber, wordFault } from '@/importing/cells';
-import { isHeader, type Field } from '@/importing/csv/columns';
+import { decodeEscapes, isBlank, wordFault } from '@/importing/cells';
+import { columnsNamed, isHeader, type Columns } from '@/importing/csv/columns';
+import { createRowWriter, type PendingRows, type RowWriter } from '@/importing/csv/insert';
 import type { CsvLayout } from '@/importing/csv/layout';
-import type { Tracker } from '@/importing/tracker';
-import type { SqlValue } from '@/models/sql';
+import type { RowHandler } from '@/importing/csv/parser';
+import { swallowsRows } from '@/importing/csv/stray-quotes';
+import { ImportError } from '@/importing/import-error';
+import type { Tally } from '@/importing/tally';
 
-// Turns a CSV's rows into the arrays that are inserted. Every value costs time on both sides of the
-// bridge, so a row that has only the first few columns, as most of ECDICT's do, ends there.
+// Decides what each row of a CSV is: an entry, a header, filler, or a fault.
 
-/** The line is the row id, so that a repeated word's line is known after loading. */
-const ALWAYS_SENT = ['rowid', 'word', 'sw', 'translation', 'bnc', 'frq'];
-const SENT_IF_ANY = ['phonetic', 'definition', 'exchange', 'tag', 'pos', 'collins', 'oxford'];
+/** After this many rows of which none is short, a short row at the very end is a cut and not the writer's habit. */
+const ROWS_TO_SHOW_A_CUT = 100;
 
-const valueAt = (place: number): string => `cells->>'$[${place}]'`;
-
-/** Inserts a JSON array of rows. OFFSET keeps SQLite from merging the subqueries, which would parse a row for each column. */
-export const INSERT_ROWS = `
-    INSERT INTO stardict (${[...ALWAYS_SENT, ...SENT_IF_ANY].join(', ')})
-    SELECT ${ALWAYS_SENT.map((_, at) => valueAt(at)).join(', ')},
-        ${SENT_IF_ANY.map((_, at) => `iif(long, ${valueAt(ALWAYS_SENT.length + at)}, NULL)`).join(', ')}
-    FROM (
-        SELECT cells, json_array_length(cells) > ${ALWAYS_SENT.length} AS long
-        FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) LIMIT -1 OFFSET 0
-    )`;
-
-/** Gives the row with its key still missing, or null for one that is ignored or skipped. */
-export type RowReader = (cells: string[], line: number, text: string) => SqlValue[] | null;
-
-const isBlank = (cell: string): boolean => cell.trim() === '';
+export type RowReader = {
+    /** Takes each stretch of text before the parser does. */
+    lookAhead(text: string): void;
+    read: RowHandler;
+    /** Takes the last row if it has no line end, and fails if the file was cut there. */
+    readLast: RowHandler;
+};
 
 /** A blank line, bare separators, or one cell of marks alone, such as a rule or a chatbot's code fence. */
 function isFiller(cells: string[]): boolean {
@@ -35,83 +26,118 @@ function isFiller(cells: string[]): boolean {
     return filled.length <= 1 && !/[\p{L}\p{N}]/u.test(filled.join(''));
 }
 
+/** A quick test that a header passes, and little else. */
+const mayHoldHeader = (text: string): boolean => text.includes('ranslation') || text.includes('RANSLATION');
+
 function decodeCells(cells: string[]): void {
     for (let index = 0, count = cells.length; index < count; index++) {
-        if (cells[index] && cells[index].includes('\\')) {
+        if (cells[index].length > 1 && cells[index].includes('\\')) {
             cells[index] = decodeEscapes(cells[index]);
         }
     }
 }
 
-function numberOf(cell: string | undefined): number | null {
-    if (cell === '0') {
-        return 0;
+/** Makes the reader, which adds each entry to `pending`. */
+export function createRowReader(layout: CsvLayout, tally: Tally, pending: PendingRows): RowReader {
+    const { fromRow, headerRow, separator } = layout;
+    let columns: Columns;
+    let write: RowWriter;
+    let wordAt: number;
+    /** How many cells a whole row has. Without a header, the first entry sets it. */
+    let width: number;
+    /** The indexes of the cells that are imported or known to be ignored. */
+    let known: Set<number>;
+    /** A row of this many cells may be spared the full checks; 0 while none may. */
+    let routineWidth = 0;
+    let isHeaderNear = false;
+    let entries = 0;
+    let hasShortRows = false;
+
+    function adopt(next: Columns): void {
+        columns = next;
+        write = createRowWriter(next, pending);
+        wordAt = next.places.word;
+        width = next.bounded ? next.names.length : 0;
+        known = new Set(Object.values(next.places));
+        routineWidth = 0;
+        next.names.forEach((name, index) => name !== '' && ignore(index));
     }
-    return cell ? readNumber(cell) : null;
-}
 
-/** Makes the reader for a file with this header. It is written out column by column, for Hermes. */
-export function createRowReader({ columns, fromRow, headerRow }: CsvLayout, tracker: Tracker): RowReader {
-    const { places, padded } = columns;
-    const width = columns.bounded ? columns.names.length : 1000;
-    const headerLine = Math.max(fromRow - 1, headerRow);
-    // A column that the file lacks is read from just past the header, where a row that is kept has nothing.
-    const placeOf = (name: string): number => (places[name as Field] >= 0 ? places[name as Field] : width);
-    const [, wordAt, , translationAt, bncAt, frqAt] = ALWAYS_SENT.map(placeOf);
-    const [phoneticAt, definitionAt, exchangeAt, tagAt, posAt, collinsAt, oxfordAt] = SENT_IF_ANY.map(placeOf);
-
-    function isKept(word: string, cells: string[], line: number): boolean {
-        // Files joined end to end repeat their header.
-        if (
-            line <= headerLine ||
-            (word.toLowerCase() === 'word' && isHeader(cells)) ||
-            (!(word && cells[translationAt]) && isFiller(cells))
-        ) {
-            return false;
+    function ignore(index: number): void {
+        if (!known.has(index)) {
+            known.add(index);
+            tally.ignoreColumn(index + 1, columns.names[index] ?? '');
         }
-        const fault = wordFault(word) ?? (cells.splice(width).every(isBlank) ? null : 'extraCells');
+    }
+
+    /** Files joined end to end repeat their header, or bring another, which takes over. */
+    function takeHeader(cells: string[], text: string): boolean {
+        const { names } = columns;
+        if (cells[wordAt]?.trim() === names[wordAt] && cells.map((cell) => cell.trim()).join() === names.join()) {
+            return true;
+        }
+        const isNew = mayHoldHeader(text) && isHeader(cells);
+        if (isNew) {
+            adopt(columnsNamed(cells));
+        }
+        return isNew;
+    }
+
+    const readWithCare: RowHandler = (raw, row, text, spansLines) => {
+        if (row < fromRow || row === headerRow || takeHeader(raw, text) || isFiller(raw)) {
+            return;
+        }
+        if (spansLines && raw.some((cell) => swallowsRows(cell, separator, columns))) {
+            throw new ImportError({ reason: 'strayQuote', line: row });
+        }
+        width ||= raw.length;
+        hasShortRows ||= raw.length < width;
+        const cells = columns.padded ? raw.map((cell) => cell.trim()) : raw;
+        const hasExtraCells = columns.bounded && !cells.slice(width).every(isBlank);
+        const word = decodeEscapes((cells[wordAt] ?? '').trim());
+        const fault = wordFault(word) ?? (hasExtraCells ? 'extraCells' : null);
         if (fault) {
-            tracker.skip(fault, line);
+            tally.skip(fault, row, word);
+            return;
         }
-        return !fault;
-    }
+        cells.forEach((cell, index) => isBlank(cell) || ignore(index));
+        if (!columns.padded && row > headerRow && cells.length === width && cells.every((_, at) => known.has(at))) {
+            routineWidth = width;
+        }
+        write(word, cells.map(decodeEscapes), row);
+        entries++;
+    };
 
-    return (raw, line, text) => {
-        const cells = padded ? raw.map((cell) => cell.trim()) : raw;
-        const written = (cells[wordAt] ?? '').trim();
-        let word = written;
-        if (text.includes('\\')) {
-            word = written.includes('\\') ? decodeEscapes(written) : written;
+    const read: RowHandler = (cells, row, text, spansLines) => {
+        // Nearly every row is plainly an entry, and is spared the full checks.
+        const word = cells.length === routineWidth && !spansLines ? cells[wordAt].trim() : '';
+        const first = word.charCodeAt(0);
+        const isRoutine = first > 0x2f && first < 0x7b && !(isHeaderNear && mayHoldHeader(text));
+        const hasEscapes = text.includes('\\');
+        if (!isRoutine || (hasEscapes && word.includes('\\'))) {
+            readWithCare(cells, row, text, spansLines);
+            return;
+        }
+        if (hasEscapes) {
             decodeCells(cells);
         }
-        // Nearly every row is plainly an entry, and is spared the full checks.
-        const first = word.charCodeAt(0);
-        const isPlainWord = first > 0x40 && first < 0x7b && word.length > 4 && word === written && !word.includes('\n');
-        if (
-            !(isPlainWord && line > headerLine && cells.length <= width && cells[translationAt]) &&
-            !isKept(word, cells, line)
-        ) {
-            return null;
-        }
-
-        const row = [line, word, null, cells[translationAt] || null, numberOf(cells[bncAt]), numberOf(cells[frqAt])];
-        const phonetic = cells[phoneticAt] || null;
-        const definition = cells[definitionAt] || null;
-        const exchange = cells[exchangeAt] || null;
-        const tag = cells[tagAt] || null;
-        const pos = cells[posAt] || null;
-        if (phonetic || definition || exchange || tag || pos || cells[collinsAt] || cells[oxfordAt]) {
-            row.push(phonetic, definition, exchange, tag, pos, numberOf(cells[collinsAt]), numberOf(cells[oxfordAt]));
-        }
-        return row;
+        write(word, cells, row);
+        entries++;
     };
-}
 
-/** The rows as the items of a JSON array, with their keys filled in. */
-export function rowsAsJson(rows: SqlValue[][]): string {
-    const keys = stripKeys(rows.map((row) => row[1] as string));
-    for (let index = 0, count = rows.length; index < count; index++) {
-        rows[index][2] = keys[index];
-    }
-    return JSON.stringify(rows).slice(1, -1);
+    adopt(layout.columns);
+    return {
+        lookAhead(text) {
+            isHeaderNear = mayHoldHeader(text);
+            // The first row began in the text before.
+            routineWidth = 0;
+        },
+        read,
+        readLast(cells, row, text, spansLines) {
+            if (cells.length < width && entries >= ROWS_TO_SHOW_A_CUT && !hasShortRows && !isFiller(cells)) {
+                throw new ImportError({ reason: 'cutOff', line: row });
+            }
+            read(cells, row, text, spansLines);
+        },
+    };
 }

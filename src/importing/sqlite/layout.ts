@@ -1,13 +1,14 @@
 import { ENTRY_TABLE_COLUMNS } from '@/dictionary-file/schema';
 import { ImportError } from '@/importing/import-error';
 import { listIndexes, quoteName, usefulIndexes, type TableIndex } from '@/importing/indexes';
+import type { Tally } from '@/importing/tally';
 import { NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase } from '@/models/sql';
 
 // Gives a copied database the layout that lookups expect. A table like ECDICT's own stays where it is,
-// with its indexes; any other is rewritten.
+// with its indexes, which are checked later; any other is rewritten.
 
-type Column = { name: string; spelled: string; type: string; required: number; hidden: number };
+type Column = { name: string; spelled: string; type: string; required: number; hidden: number; pk: number };
 
 const COLUMN_TYPES = new Map<string, 'TEXT' | 'INTEGER'>([
     ...['word', 'sw', ...TEXT_COLUMNS].map((name) => [name, 'TEXT'] as const),
@@ -58,8 +59,17 @@ async function tableFits(db: SqlDatabase): Promise<boolean> {
     return outliers.length === 0;
 }
 
-async function rewriteTable(db: SqlDatabase, columns: Column[]): Promise<void> {
-    const kept = columns.map(({ name }) => name).filter((name) => COLUMN_TYPES.has(name) && name !== 'sw');
+function listColumns(db: SqlDatabase): Promise<Column[]> {
+    return db.all<Column>(
+        `SELECT lower(name) AS name, name AS spelled, type, "notnull" AS required, hidden, pk FROM pragma_table_xinfo('stardict')`,
+    );
+}
+
+/** Copies the rows into a table of our own layout, which leaves the file's indexes behind. */
+export async function rewriteTable(db: SqlDatabase): Promise<void> {
+    const kept = (await listColumns(db))
+        .map(({ name }) => name)
+        .filter((name) => COLUMN_TYPES.has(name) && name !== 'sw');
     const values = kept.map((name) => (name === 'word' ? `coalesce(word, '')` : name));
     await db.exec(`
         CREATE TABLE rewritten (${ENTRY_TABLE_COLUMNS});
@@ -69,19 +79,22 @@ async function rewriteTable(db: SqlDatabase, columns: Column[]): Promise<void> {
 }
 
 /** Leaves one table, `stardict`, with every column of an entry and no index that lookups won't use. */
-export async function adoptLayout(db: SqlDatabase): Promise<void> {
+export async function adoptLayout(db: SqlDatabase, tally: Tally): Promise<void> {
     await removeOtherObjects(db);
-    const columns = await db.all<Column>(
-        `SELECT lower(name) AS name, name AS spelled, type, "notnull" AS required, hidden FROM pragma_table_xinfo('stardict')`,
-    );
+    const columns = await listColumns(db);
     const has = (wanted: string): boolean => columns.some(({ name }) => name === wanted);
     if (!has('word') || !has('translation')) {
         throw new ImportError({ reason: 'incompatible' });
     }
+    columns.forEach(({ name, spelled, pk }, at) => {
+        if (!COLUMN_TYPES.has(name) && !pk) {
+            tally.ignoreColumn(at + 1, spelled);
+        }
+    });
 
     const indexes = await listIndexes(db);
     if (!columns.every(columnFits) || !indexes.every(constraintFits) || !(await tableFits(db))) {
-        await rewriteTable(db, columns);
+        await rewriteTable(db);
         return;
     }
     const useful = usefulIndexes(indexes);

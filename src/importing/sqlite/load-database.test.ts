@@ -105,7 +105,7 @@ test.each(['TEXT', 'INTEGER', 'INTEGER NOT NULL'])(
 test.each(['(word, translation)', '(word TEXT, translation TEXT)'])(
     'bad rows of a table %s are skipped and counted',
     async (columns) => {
-        const more = `INSERT INTO stardict VALUES (NULL, '无'), (' ', '无'), ('a' || char(10) || 'b', '换行'), ('café', '重复'), ('CAFÉ', '大写'), (7, 7)`;
+        const more = `INSERT INTO stardict VALUES (NULL, '无'), (' ', '无'), ('a' || char(10) || 'b', '换行'), ('café', '咖啡馆'), ('CAFÉ', '大写'), (7, 7)`;
         const { entries, skipped, rows } = await importResult(tableOf(columns, more));
         expect(rows).toEqual([
             ...ROWS,

@@ -1,15 +1,18 @@
 import { stripKeys } from '@/dictionary-file/keys';
 import { readNumber, wordFault } from '@/importing/cells';
+import { createDecoder } from '@/importing/decoder';
+import { bytesIn, forEachPage, type Paging } from '@/importing/pages';
+import type { Tally } from '@/importing/tally';
 import type { Tracker } from '@/importing/tracker';
 import { NUMBER_COLUMNS, TEXT_COLUMNS } from '@/models/entry';
 import type { SqlDatabase, SqlValue } from '@/models/sql';
 
-// Brings a copied table's rows to the rules that a CSV's rows meet: a usable word, our own strip key,
+// Brings a copied table's rows to the rules that a CSV's rows meet: UTF-8, a usable word, our own strip key,
 // and whole numbers. SQLite passes over the rows that are plainly right, so few reach JavaScript.
 
-const PAGE_ROWS = 5000;
-
 const TEXTS = ['word', 'sw', ...TEXT_COLUMNS];
+
+const PAGING: Paging = { table: 'stardict', bytes: bytesIn(['word', ...TEXT_COLUMNS]), mostRows: 5000 };
 
 /** Only a blob sorts at or after the empty blob, and comparing is quicker than `typeof`. */
 const HAS_BLOB = TEXTS.map((name) => `${name} >= x''`).join(' OR ');
@@ -24,17 +27,14 @@ const PLAINLY_RIGHT = [
 const asText = (name: string): string => `CAST(${name} AS TEXT)`;
 const asNumberOrText = (name: string): string => `iif(typeof(${name}) = 'integer', ${name}, ${asText(name)})`;
 
+/** SQLite stores any bytes as text, so `bytes` brings all of a page's text to a strict decoder. */
 const READ_PAGE = `
-    SELECT page.count AS count, page.last AS last, max(${HAS_BLOB}) AS hasBlob,
+    SELECT max(${HAS_BLOB}) AS hasBlob,
+        CAST(group_concat(concat_ws(' ', word, ${TEXT_COLUMNS.join(', ')}), ' ') || ' ' AS BLOB) AS bytes,
         json_group_array(json_array(
-            entry.rowid, ${asText('word')}, ${asText('sw')}, ${NUMBER_COLUMNS.map(asNumberOrText).join(', ')}
-        )) FILTER (WHERE entry.rowid NOTNULL) AS doubtful
-    FROM (
-        SELECT count(*) AS count, min(id) AS first, max(id) AS last
-        FROM (SELECT rowid AS id FROM stardict WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE_ROWS})
-    ) AS page
-    LEFT JOIN stardict AS entry NOT INDEXED
-        ON entry.rowid BETWEEN page.first AND page.last AND ((${PLAINLY_RIGHT}) IS NOT TRUE OR ${HAS_BLOB})`;
+            rowid, ${asText('word')}, ${asText('sw')}, ${NUMBER_COLUMNS.map(asNumberOrText).join(', ')}
+        )) FILTER (WHERE (${PLAINLY_RIGHT}) IS NOT TRUE OR word >= x'') AS doubtful
+    FROM stardict NOT INDEXED WHERE rowid > ? AND rowid <= ?`;
 
 const MEND_KEYS = `
     UPDATE stardict SET sw = mended.value FROM json_each(?) AS mended WHERE stardict.rowid = CAST(mended.key AS INTEGER)`;
@@ -49,17 +49,17 @@ const MEND_BLOBS = `
     UPDATE stardict SET ${TEXTS.map((name) => `${name} = ${asText(name)}`).join(', ')}
     WHERE rowid > ? AND rowid <= ? AND (${HAS_BLOB})`;
 
-type Page = { count: number; last: number; hasBlob: number; doubtful: string };
+type PageContent = { hasBlob: number; bytes: Uint8Array; doubtful: string };
 type DoubtfulRow = [id: number, word: string | null, sw: string | null, ...numbers: SqlValue[]];
 
 /** Mends or removes a page's doubtful rows, and gives how many it removed. */
-async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tracker: Tracker): Promise<number> {
+async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tally: Tally): Promise<number> {
     const removed: number[] = [];
     const kept: DoubtfulRow[] = [];
     for (const row of rows) {
         const fault = wordFault(row[1] ?? '');
         if (fault) {
-            tracker.skip(fault, row[0]);
+            tally.skip(fault, row[0], row[1] ?? '');
             removed.push(row[0]);
         } else {
             kept.push(row);
@@ -88,21 +88,21 @@ async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tracker: Tracker):
 }
 
 /** Goes through the table a page at a time, and gives how many rows remain. */
-export async function mendEntries(db: SqlDatabase, tracker: Tracker): Promise<number> {
+export async function mendEntries(db: SqlDatabase, tracker: Tracker, tally: Tally): Promise<number> {
     const [{ total }] = await db.all<{ total: number }>('SELECT count(*) AS total FROM stardict');
+    const decoder = createDecoder('utf-8', { reason: 'databaseNotUtf8' });
     let seen = 0;
     let removed = 0;
-    for (let after = -1; ;) {
-        tracker.step({ stage: 'keying', rows: seen, fraction: total > 0 ? seen / total : 1 });
-        const [page] = await db.all<Page>(READ_PAGE, [after]);
-        if (page.count === 0) {
-            return total - removed;
-        }
+    tracker.step({ stage: 'keying', rows: 0, fraction: 0 });
+    await forEachPage(db, PAGING, async ({ after, last, rows }) => {
+        const [page] = await db.all<PageContent>(READ_PAGE, [after, last]);
+        decoder.push(page.bytes);
         if (page.hasBlob) {
-            await db.run(MEND_BLOBS, [after, page.last]);
+            await db.run(MEND_BLOBS, [after, last]);
         }
-        removed += await mendRows(db, JSON.parse(page.doubtful), tracker);
-        seen += page.count;
-        after = page.last;
-    }
+        removed += await mendRows(db, JSON.parse(page.doubtful), tally);
+        seen += rows;
+        tracker.step({ rows: seen, fraction: seen / total });
+    });
+    return total - removed;
 }

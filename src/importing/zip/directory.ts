@@ -122,6 +122,9 @@ function chooseMember(members: Listed[]): Listed {
         throw new ImportError({ reason: 'zipContents' });
     }
     const member = candidates.reduce((largest, other) => (other.size > largest.size ? other : largest));
+    if (files.some(({ name, size }) => name === `${member.name}-wal` && size > 0)) {
+        throw new ImportError({ reason: 'liveWal' });
+    }
     if (member.encrypted || !Object.values(METHOD).includes(member.method)) {
         throw new ImportError({ reason: 'zipUnsupported' });
     }
