@@ -3,6 +3,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useHistory } from '@/context/history-context';
 import { useServices } from '@/context/services-context';
 import { answerQuery, readDictionary, type Answer } from '@/hooks/dictionary-queries';
+import { readInput } from '@/lookup/input';
 import { lookUp, openHeadword } from '@/lookup/look-up';
 
 // Runs the lookups that the user asks for. Only the latest one is answered, and only searches go into history.
@@ -37,7 +38,8 @@ export function useLookup(): Lookup {
     async function find({ dictionaryId, text, origin }: LookupRequest): Promise<Found> {
         const look = origin === 'typed' ? lookUp : openHeadword;
         const answer = await readDictionary(dictionaryStore, dictionaryId, (sources) => look(sources, text));
-        const word = answer.kind === 'exact' ? answer.entry.word : text;
+        // The spelling that was asked for, not the headword: "aids" and "AIDS" show one entry in two ways.
+        const word = origin === 'typed' ? readInput(text) : text;
         // The screen that opens next finds its answer here, so it is whole on its first frame.
         await client.query({
             ...answerQuery(dictionaryStore, dictionaryId, word),

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useHistory } from '@/context/history-context';
 import type { InexactAnswer } from '@/hooks/dictionary-queries';
 import { useDictionaries } from '@/hooks/use-dictionaries';
 import { useLookup, type Found, type LookupRequest } from '@/hooks/use-lookup';
@@ -31,6 +32,20 @@ export function useSearch(firstQuery: string, open: (found: Found) => void): Sea
     const [preset, setPreset] = useState({ text: firstQuery, serial: 0 });
     const [text, setText] = useState(firstQuery);
     const [submitted, setSubmitted] = useState<Found | null>(null);
+
+    function fillBox(content: string): void {
+        setPreset({ text: content, serial: preset.serial + 1 });
+        setText(content);
+    }
+
+    // Clearing the history also drops the last search, which would otherwise stay in the box.
+    const { timesCleared } = useHistory();
+    const [clearsSeen, setClearsSeen] = useState(timesCleared);
+    if (clearsSeen !== timesCleared) {
+        setClearsSeen(timesCleared);
+        fillBox('');
+        setSubmitted(null);
+    }
 
     // An answer belongs to its dictionary: under another, the box's text gets that one's suggestions.
     const result = submitted?.dictionaryId === dictionaryId ? submitted.answer : null;
@@ -64,8 +79,7 @@ export function useSearch(firstQuery: string, open: (found: Found) => void): Sea
         },
         submit: (input) => search(input, 'typed'),
         repeat(query) {
-            setPreset(({ serial }) => ({ text: query, serial: serial + 1 }));
-            setText(query);
+            fillBox(query);
             search(query, 'offered');
         },
         pick: (request) => lookup.run(request, open),

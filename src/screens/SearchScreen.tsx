@@ -14,7 +14,9 @@ import Page from '@/components/ui/Page';
 import RowGroup from '@/components/ui/RowGroup';
 import { useHistory } from '@/context/history-context';
 import { useDictionaries } from '@/hooks/use-dictionaries';
+import { useOtherDictionaries } from '@/hooks/use-other-dictionaries';
 import { useSearch } from '@/hooks/use-search';
+import { isFullDictionary } from '@/models/dictionary';
 import type { ScreenProps } from '@/screens/routes';
 import { useShowAnswer } from '@/screens/use-show-answer';
 
@@ -22,6 +24,13 @@ import { useShowAnswer } from '@/screens/use-show-answer';
 
 // In a browser any scroll counts as a drag, the list's own shrinking included.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+/** A component of its own, so that an upgrade's progress redraws nothing else. */
+function ActiveDictionary({ onPress }: { onPress(): void }): ReactNode {
+    const active = useDictionaries((state) => state.active);
+    const upgrade = useDictionaries((state) => state.upgrades[state.active.id]);
+    return <DictionaryLabel active={active} upgrade={upgrade} onPress={onPress} />;
+}
 
 function SearchSession({
     firstQuery,
@@ -31,14 +40,16 @@ function SearchSession({
     onOpenDictionaries(): void;
 }): ReactNode {
     const { t } = useTranslation();
-    const active = useDictionaries((state) => state.active);
-    const hasOnlySample = useDictionaries((state) => state.dictionaries.length === 1);
+    const hasFull = useDictionaries((state) => state.dictionaries.some(isFullDictionary));
     const { queries, forget } = useHistory();
     const { preset, text, dictionaryId, shown, isSubmitted, type, submit, repeat, pick } = useSearch(
         firstQuery,
         useShowAnswer(),
     );
-    const accept = (word: string): void => pick({ dictionaryId, text: word, origin: 'offered' });
+    const others = useOtherDictionaries(dictionaryId, isSubmitted && shown?.kind !== 'suggestions' ? shown : null);
+    const accept = (word: string, from = dictionaryId): void =>
+        pick({ dictionaryId: from, text: word, origin: 'offered' });
+    // Chinese results also show while typing. Nothing has been searched for then, so a row is taken up like a suggestion.
     const follow = (word: string): void =>
         pick({ dictionaryId, text: word, origin: isSubmitted ? 'linked' : 'offered' });
 
@@ -53,6 +64,7 @@ function SearchSession({
             <QueryBox
                 key={preset.serial}
                 initialText={preset.text}
+                autoFocus={preset.serial === 0 && firstQuery === ''}
                 hasText={text !== ''}
                 onChange={type}
                 onSubmit={submit}
@@ -60,11 +72,12 @@ function SearchSession({
             <Page
                 ref={page}
                 keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-                lead={<DictionaryLabel active={active} onPress={onOpenDictionaries} />}
+                lead={<ActiveDictionary onPress={onOpenDictionaries} />}
             >
                 {shown?.kind === 'suggestions' ? (
                     <Suggestions
                         rows={shown.rows}
+                        guesses={shown.guesses}
                         onPick={accept}
                         onSearch={() => {
                             Keyboard.dismiss();
@@ -73,7 +86,13 @@ function SearchSession({
                     />
                 ) : null}
                 {shown && shown.kind !== 'suggestions' ? (
-                    <Matches answer={shown} onGuess={accept} onOpen={follow} onOpenDictionaries={onOpenDictionaries} />
+                    <Matches
+                        answer={shown}
+                        others={others}
+                        onAccept={accept}
+                        onOpen={follow}
+                        onOpenDictionaries={onOpenDictionaries}
+                    />
                 ) : null}
                 <RecentChips queries={queries} onRepeat={repeat} onRemove={forget} />
                 {!shown && queries.length === 0 ? (
@@ -85,7 +104,7 @@ function SearchSession({
                         help={t('search.welcomeHelp')}
                     />
                 ) : null}
-                {!shown && hasOnlySample ? (
+                {!shown && !hasFull ? (
                     <RowGroup>
                         <ActionRow
                             icon="library-add"

@@ -12,7 +12,7 @@ import { useShowAnswer } from '@/screens/use-show-answer';
 
 // What the Entry and Matches screens share: each shows one dictionary's answer to the word in its route.
 
-type AnswerScreen = {
+export type AnswerScreen = {
     /** Missing only while it is read, which a screen that was opened by a lookup never has to wait for. */
     answer: Answer | undefined;
     /** Opens another word on top of this screen. */

@@ -22,8 +22,8 @@ import { setOnline, surroundings } from '../support/surroundings';
 // Entry Detail and its AI note.
 
 const WORDS = `word,phonetic,definition,translation,pos,collins,oxford,tag,exchange
-fuse,fju:z,n. a wire\\nn. a cord\\nv. to join,n. 保险丝\\n[电] 熔断器,n:46/v:54,3,1,cet4 ky ielts tem8,p:fused/s:fu-ses
-fuses,,,n. 保险丝的复数,,,,,
+fuse,fju:z,n. a wire\\nn. a cord\\nv. to join,n. 保险丝\\n[电] 熔断器,n:46/v:54,3,1,cet4 ky ielts tem8,p:fused/s:fuses
+wireless,,,a. 无线的,,,,,
 bare,,,,,,,,
 e-mail,,,n. 电子邮件,,,,,
 email,,,n. 电邮,,,,,
@@ -40,16 +40,26 @@ describe('an entry', () => {
     test('shows every field, one sense a line, with unknown tags as they are', async () => {
         await openFromWords('fuse');
         const texts = ['noun 46%', 'verb 54%', 'Oxford core', 'CET-4', 'Postgraduate', 'IELTS', 'tem8'];
-        for (const text of [...texts, /^\/fju.z\/$/, '保险丝', '[电] 熔断器', 'a wire', 'a cord', 'to join']) {
+        for (const text of [
+            ...texts,
+            /^\/fju.z\/$/,
+            '保险丝',
+            '[电] 熔断器',
+            'a wire',
+            'a cord',
+            'to join',
+            'Collins',
+        ]) {
             expect(screen.getByText(text)).toBeOnTheScreen();
         }
+        expect(screen.getByLabelText('verb')).toHaveTextContent('v.');
         expect(screen.getByLabelText('Collins rating: 3 of 5 stars')).toBeOnTheScreen();
         expect(screen.getByText('a wire').props.selectable).toBe(true);
     });
 
     test('hides the fields that it lacks', async () => {
         await openFromWords('bare');
-        expect(screen.queryByText(/definitions|forms|Form of|spellings|Oxford|%|^\//)).not.toBeOnTheScreen();
+        expect(screen.queryByText(/definitions|forms|Phrases|spellings|Oxford|%|^\//)).not.toBeOnTheScreen();
         expect(screen.queryByLabelText(/Collins/)).not.toBeOnTheScreen();
         expect(screen.getByText('This dictionary lists the word without a definition.')).toBeOnTheScreen();
     });
@@ -60,13 +70,13 @@ describe('an entry', () => {
         expect(screen.getByTestId('headword')).toHaveStyle({ fontSize: 28, lineHeight: 36.4, color: '#11181c' });
         act(() => colorScheme.set('dark'));
         expect(screen.getByTestId('headword')).toHaveStyle({ color: '#ecedee' });
-        expect(screen.getAllByText('noun')[0]).toHaveStyle({ color: '#4f8ff7' });
+        expect(screen.getAllByText('n.')[0]).toHaveStyle({ color: '#4f8ff7' });
         act(() => colorScheme.set('light'));
     });
 
-    test('leads to its other spellings and its base words, without adding to history', async () => {
+    test('leads to its similar spellings, without adding to history', async () => {
         await openFromWords('email');
-        expect(screen.getByRole('heading', { name: 'Other spellings' })).toBeOnTheScreen();
+        expect(screen.getByRole('heading', { name: 'Similar spellings' })).toBeOnTheScreen();
         await press(/^e-mail,/);
         await expectEntry('e-mail');
         await press('New search');
@@ -77,22 +87,21 @@ describe('an entry', () => {
     test('names the word that it is a form of', async () => {
         await launch();
         await openEntry('went');
-        expect(screen.getByRole('heading', { name: 'Form of' })).toBeOnTheScreen();
-        await press(/^go, /);
+        await press('past of go');
         await expectEntry('go');
     });
 
-    test('shows similar words for a form that has no entry, and Back returns', async () => {
+    test('shows similar words for a word that has no entry, and Back returns', async () => {
         await openFromWords('fuse');
-        await press('Plural, fu-ses');
-        await expectWords('result-row', ['fuses']);
+        fireEvent.press(await screen.findByText('wire'));
+        await expectWords('result-row', ['wireless']);
         goBack();
         await expectEntry('fuse');
     });
 
     test('is closed when another dictionary is chosen', async () => {
         await openFromWords('fuse');
-        await press('Past, fused');
+        fireEvent.press(await screen.findByText('cord'));
         await press('Open Dictionaries', 'link');
         await press(/^Built-in sample/, 'radio');
         await screen.findByRole('radio', { name: /^Built-in sample/, checked: true });

@@ -4,9 +4,12 @@ import { AccessibilityInfo } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import { makeMutable } from 'react-native-reanimated';
 
+import { en } from '@/i18n/en/messages';
+import * as lookups from '@/lookup/look-up';
 import * as typing from '@/lookup/while-typing';
 
 import {
+    answerSheet,
     expectEntry,
     expectWords,
     goBack,
@@ -15,6 +18,7 @@ import {
     launch,
     openDictionaries,
     openEntry,
+    openSettings,
     press,
     quit,
     search,
@@ -95,6 +99,29 @@ describe('suggestions', () => {
         expect(wordsOf('recent-chip')).toEqual(['hello']);
     });
 
+    test('are phrases after a trailing space', async () => {
+        await launch();
+        await installDictionary(
+            'take.csv',
+            'word,translation,frq\ntake,vt. 拿,50\ntakeaway,n. 外卖,9000\ntake off,起飞,\n',
+        );
+        type('take');
+        await expectWords('suggestion', ['take', 'takeaway', 'take off']);
+        type('take ');
+        await expectWords('suggestion', ['take', 'take off', 'takeaway']);
+    });
+
+    test('stay up while the next are fetched, but not once the box was emptied', async () => {
+        await launch();
+        type('longti');
+        await expectWords('suggestion', ['longtime']);
+        type('hell');
+        expect(wordsOf('suggestion')).toEqual(['longtime']);
+        await press('Clear');
+        type('h');
+        expect(wordsOf('suggestion')).toEqual([]);
+    });
+
     test('never appear for text that has since changed', async () => {
         await launch();
         const slow = holdSql();
@@ -127,24 +154,20 @@ describe('results', () => {
         await launch();
         search('abandn');
         await screen.findByText('No matching word');
-        expect(wordsOf('guess-chip')[0]).toBe('abandon');
+        expect(wordsOf('guess-row')[0]).toBe('abandon');
         expect(wordsOf('recent-chip')).toEqual([]);
-        await press('abandon');
+        await press(/^abandon, .*放弃/);
         await expectEntry('abandon');
         goBack();
         await expectWords('recent-chip', ['abandon']);
     });
 
-    test('Chinese input lists English words, and Back returns to the list', async () => {
+    test('an entry is read once, and is whole on the first frame of its screen', async () => {
+        const reread = jest.spyOn(lookups, 'openHeadword');
         await launch();
-        search('放弃');
-        await screen.findByRole('heading', { name: 'English words' });
-        const rows = wordsOf('result-row');
-        await press(/^abandon,/);
-        await expectEntry('abandon');
-        goBack();
-        expect(wordsOf('result-row')).toEqual(rows);
-        expect(wordsOf('recent-chip')).toEqual(['放弃']);
+        await openEntry('hello');
+        await settle();
+        expect(reread).not.toHaveBeenCalled();
     });
 
     test("the previous dictionary's words go when another is chosen", async () => {
@@ -190,4 +213,54 @@ describe('results', () => {
         await press('Try again');
         await openEntry('hello');
     });
+});
+
+describe('Chinese input', () => {
+    const APPLES = 'word,translation\napple,"n. 苹果树的果实, 果子, 家伙, 苹果, 炸弹"\n';
+
+    test('lists English words, and Back returns to the list', async () => {
+        await launch();
+        search('放弃');
+        await screen.findByRole('heading', { name: 'English words' });
+        const rows = wordsOf('result-row');
+        await press(/^abandon,/);
+        await expectEntry('abandon');
+        goBack();
+        expect(wordsOf('result-row')).toEqual(rows);
+        expect(wordsOf('recent-chip')).toEqual(['放弃']);
+    });
+
+    test("is answered while typing, CC-CEDICT's card first, and saves no history", async () => {
+        await launch();
+        await installDictionary('apples.csv', APPLES);
+        type('苹果');
+        await expectWords('result-row', ['apple']);
+        const [card] = screen.getAllByTestId(/^(chinese-term|result-row)$/);
+        expect(card).toHaveTextContent(/^苹果 +píng ?guǒapple/);
+        expect(box().props.defaultValue).toBe('');
+        await settle();
+        expect(wordsOf('recent-chip')).toEqual([]);
+    });
+
+    test('marks the matching sense, and brings it to the start of its line', async () => {
+        await launch();
+        await installDictionary('apples.csv', APPLES);
+        search('苹果');
+        expect(await screen.findByTestId('matching-sense')).toHaveTextContent('苹果');
+        expect(screen.getByTestId('result-row')).toHaveTextContent(/^applen\. (… )?苹果,/);
+    });
+});
+
+test('clearing the history empties the box and its list, and leaves the keyboard down', async () => {
+    await launch();
+    search('long time');
+    await expectWords('recent-chip', ['long time']);
+    openSettings();
+    await press('Clear search history');
+    await answerSheet(en.settings.clearHistoryVerb);
+    await screen.findByText(en.notice.historyCleared);
+    goBack();
+    expect(box().props).toMatchObject({ defaultValue: '', autoFocus: false });
+    expect(screen.queryByRole('button', { name: 'Clear' })).not.toBeOnTheScreen();
+    expect(wordsOf('result-row')).toEqual([]);
 });

@@ -1,75 +1,43 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 
-import Card from '@/components/ui/Card';
+import Senses, { type SensesProps } from '@/components/entry/Senses';
+import MoreRow from '@/components/ui/MoreRow';
+import RowGroup from '@/components/ui/RowGroup';
 import TitledBlock from '@/components/ui/TitledBlock';
-import type { PartOfSpeech, Sense } from '@/models/entry-detail';
-import { colourOfPart } from '@/styles/part-colours';
+import type { Sense } from '@/models/entry-detail';
 
-// A block of definitions: one sense a line, under the name of its part of speech.
+// A block of definitions. A very long one shows its start, so that it is quick to draw and to scroll past.
 
-type Run = { part: PartOfSpeech | null; senses: Sense[] };
+/** About a screenful of English. */
+const FIRST_CHARACTERS = 1000;
 
-const LANGUAGES = {
-    chinese: { tag: 'zh-Hans', size: 'text-title', colour: 'text-ink' },
-    english: { tag: 'en', size: 'text-body', colour: 'text-ink-soft' },
-};
-
-/** Gathers neighbouring senses of one part, keeping the dictionary's order. */
-function runsOf(senses: Sense[]): Run[] {
-    const runs: Run[] = [];
-    for (const sense of senses) {
-        if (runs.at(-1)?.part !== sense.part) {
-            runs.push({ part: sense.part, senses: [] });
-        }
-        runs[runs.length - 1].senses.push(sense);
-    }
-    return runs;
+/** The senses that start within the first characters. */
+function firstOf(senses: Sense[]): Sense[] {
+    let characters = 0;
+    const last = senses.findIndex(({ text }) => (characters += text.length) >= FIRST_CHARACTERS);
+    return last < 0 ? senses : senses.slice(0, last + 1);
 }
 
-type Props = { language: keyof typeof LANGUAGES; senses: Sense[] };
-
 /** The Chinese or the English definitions; nothing where there are none. */
-export default function Definitions({ language, senses }: Props): ReactNode {
+export default function Definitions({ language, senses, onWord }: SensesProps): ReactNode {
     const { t } = useTranslation();
+    const [showsAll, setShowsAll] = useState(false);
     if (senses.length === 0) {
         return null;
     }
-    const { tag, size, colour } = LANGUAGES[language];
+    const shown = showsAll ? senses : firstOf(senses);
     return (
-        <TitledBlock title={t(`entry.${language}`)}>
-            <Card>
-                {runsOf(senses).map(({ part, senses: run }, runIndex) => (
-                    <View key={runIndex} className="gap-1">
-                        {part ? (
-                            <Text className={`text-caption font-semibold ${colourOfPart(part)}`}>
-                                {t(`entry.part.${part}`)}
-                            </Text>
-                        ) : null}
-                        {run.map(({ field, text }, index) => (
-                            <View key={index} className="flex-row gap-2">
-                                {part && run.length > 1 ? (
-                                    <Text
-                                        className={`text-ink-quiet ${size} ${run.length > 9 ? 'min-w-5' : 'min-w-3'}`}
-                                    >
-                                        {index + 1}
-                                    </Text>
-                                ) : null}
-                                <Text
-                                    selectable
-                                    lang={tag}
-                                    accessibilityLanguage={tag}
-                                    className={`min-w-0 flex-1 ${size} ${colour}`}
-                                >
-                                    {field ? <Text className="text-ink-quiet">{`[${field}] `}</Text> : null}
-                                    {text}
-                                </Text>
-                            </View>
-                        ))}
-                    </View>
-                ))}
-            </Card>
+        <TitledBlock title={t(`entry.${language}`)} hint={onWord && t('entry.tapHint')}>
+            <RowGroup>
+                <View className="px-3.5 py-3">
+                    <Senses language={language} senses={shown} onWord={onWord} />
+                </View>
+                {shown.length < senses.length ? (
+                    <MoreRow label={t('entry.allDefinitions')} onPress={() => setShowsAll(true)} />
+                ) : null}
+            </RowGroup>
         </TitledBlock>
     );
 }

@@ -1,77 +1,60 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import Icon from '@/components/ui/Icon';
-import { EXAM_TAGS, type EntryDetail, type ExamTag } from '@/models/entry-detail';
-import { IPA_FONT } from '@/styles/fonts';
-import { colourOfPart } from '@/styles/part-colours';
+import Marks from '@/components/entry/Marks';
+import Phonetic from '@/components/entry/Phonetic';
+import type { EntryDetail } from '@/models/entry-detail';
+import { colourOfPart } from '@/styles/parts-of-speech';
 
 // The top of an entry: the headword, its sound, and the marks that say how much it matters.
 
-const STAR_PLACES = [1, 2, 3, 4, 5];
-
-function isExamTag(tag: string): tag is ExamTag {
-    return (EXAM_TAGS as readonly string[]).includes(tag);
-}
-
-function CollinsStars({ stars }: { stars: number }): ReactNode {
-    const { t } = useTranslation();
-    return (
-        <View accessible role="img" aria-label={t('entry.stars', { stars })} className="mr-1 flex-row">
-            {STAR_PLACES.map((place) => (
-                <Icon key={place} name={place <= stars ? 'star' : 'star-border'} size={20} tone="star" />
-            ))}
-        </View>
-    );
-}
-
-function Badge({ label, isFilled }: { label: string; isFilled?: boolean }): ReactNode {
-    return (
-        <View className={`max-w-full rounded-pill px-2.5 py-1 ${isFilled ? 'bg-brand-fill' : 'bg-surface'}`}>
-            <Text className={`text-caption font-medium ${isFilled ? 'text-on-fill' : 'text-ink-soft'}`}>{label}</Text>
-        </View>
-    );
-}
+type Props = {
+    entry: EntryDetail;
+    /** Told how far down the page the headword ends, in points. */
+    onWordEnd(offset: number): void;
+};
 
 /** The head of an entry, without the fields that it lacks. */
-export default function EntryHead({ entry }: { entry: EntryDetail }): ReactNode {
+export default function EntryHead({ entry, onWordEnd }: Props): ReactNode {
     const { t } = useTranslation();
     const { word, phonetic, shares, stars, oxford, tags } = entry;
+
+    // A layout event is relative to the parent, so the word's end takes two of them, in either order.
+    const place = useRef({ top: 0, wordHeight: 0 });
+    function measure(part: Partial<typeof place.current>): void {
+        const { top, wordHeight } = Object.assign(place.current, part);
+        onWordEnd(top + wordHeight);
+    }
+
     return (
-        <View className="gap-2.5 px-1">
-            <View>
-                <Text testID="headword" role="heading" selectable className="text-headword font-bold text-ink">
+        <View
+            testID="entry-head"
+            className="gap-2 px-1"
+            onLayout={({ nativeEvent }) => measure({ top: nativeEvent.layout.y })}
+        >
+            <View className="flex-row flex-wrap items-baseline gap-x-3">
+                <Text
+                    testID="headword"
+                    role="heading"
+                    selectable
+                    className="min-w-0 shrink text-headword font-bold text-ink"
+                    onLayout={({ nativeEvent }) => measure({ wordHeight: nativeEvent.layout.height })}
+                >
                     {word}
                 </Text>
-                {phonetic ? (
-                    <Text selectable className="text-title text-ink-soft" style={{ fontFamily: IPA_FONT }}>
-                        {`/${phonetic}/`}
-                    </Text>
-                ) : null}
+                <Phonetic selectable ipa={phonetic} />
             </View>
             {shares.length > 0 ? (
                 <View className="flex-row flex-wrap gap-x-4">
                     {shares.map(({ part, label, percent }, index) => (
-                        <Text key={index} className={`text-caption font-semibold ${colourOfPart(part)}`}>
+                        <Text key={index} className={`text-label font-semibold ${colourOfPart(part)}`}>
                             {`${part ? t(`entry.part.${part}`) : label} ${percent}%`}
                         </Text>
                     ))}
                 </View>
             ) : null}
-            {stars > 0 || oxford ? (
-                <View className="flex-row flex-wrap items-center gap-2">
-                    {stars > 0 ? <CollinsStars stars={stars} /> : null}
-                    {oxford ? <Badge isFilled label={t('entry.oxford')} /> : null}
-                </View>
-            ) : null}
-            {tags.length > 0 ? (
-                <View className="flex-row flex-wrap gap-2">
-                    {tags.map((tag) => (
-                        <Badge key={tag} label={isExamTag(tag) ? t(`entry.tag.${tag}`) : tag} />
-                    ))}
-                </View>
-            ) : null}
+            <Marks stars={stars} oxford={oxford} tags={tags} />
         </View>
     );
 }

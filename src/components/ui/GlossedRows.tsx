@@ -2,37 +2,70 @@ import type { ReactNode } from 'react';
 import { Pressable, Text } from 'react-native';
 
 import RowGroup from '@/components/ui/RowGroup';
+import type { ChineseRow } from '@/models/chinese';
 import type { Glossed } from '@/models/glossed';
 
 // Headwords with their one-line glosses. A row is one line, so that many fit above the keyboard.
 
-type Props = { rows: Glossed[]; rowTestID?: string; onOpen(word: string): void };
+type ListedWord = Glossed & Partial<ChineseRow>;
 
-/** A card of headwords. The gloss drops under a headword that leaves it too little room. */
-export default function GlossedRows({ rows, rowTestID, onOpen }: Props): ReactNode {
+type Props = {
+    rows: ListedWord[];
+    rowTestID?: string;
+    onOpen(word: string): void;
+    /** One more row, after the words. */
+    children?: ReactNode;
+};
+
+/** A match that starts further in than this many characters could be cut off with the end of the line. */
+const VISIBLE_CHARACTERS = 11;
+/** "n. " or "vt. " at the start of a gloss. */
+const PART_LABEL = /^[a-z]+\. */;
+
+/** What stands before the matching sense: all of it where it is short, or else only the part of speech. */
+function leadUpTo(before: string): string {
+    if (before.length <= VISIBLE_CHARACTERS) {
+        return before;
+    }
+    const label = before.match(/\b[a-z]+\. /g)?.at(-1) ?? '';
+    return before.endsWith(label) && label ? label : `${label}… `;
+}
+
+function Gloss({ gloss, match }: ListedWord): ReactNode {
+    const text = match ? leadUpTo(gloss.slice(0, match[0])) : gloss;
+    const [label] = PART_LABEL.exec(text) ?? [''];
+    return (
+        <Text lang="zh-Hans" numberOfLines={1} className="min-w-0 grow basis-36 text-body text-ink-soft">
+            {label ? <Text className="text-ink-quiet">{label}</Text> : null}
+            {text.slice(label.length)}
+            {match ? (
+                <Text testID="matching-sense" className="font-semibold text-brand">
+                    {gloss.slice(...match)}
+                </Text>
+            ) : null}
+            {match ? gloss.slice(match[1]) : null}
+        </Text>
+    );
+}
+
+/** A card of headwords. The gloss drops under a headword that leaves it too little width. */
+export default function GlossedRows({ rows, rowTestID, onOpen, children }: Props): ReactNode {
     return (
         <RowGroup>
-            {rows.map(({ word, gloss }) => (
+            {rows.map((row) => (
                 <Pressable
-                    key={word}
+                    key={row.word}
                     role="button"
-                    aria-label={gloss ? `${word}, ${gloss}` : word}
+                    aria-label={row.gloss ? `${row.word}, ${row.gloss}` : row.word}
                     testID={rowTestID}
-                    onPress={() => onOpen(word)}
+                    onPress={() => onOpen(row.word)}
                     className="flex-row flex-wrap items-center gap-x-3 px-3.5 py-3 active:bg-line"
                 >
-                    <Text className="min-w-0 shrink text-title font-semibold text-ink">{word}</Text>
-                    {gloss ? (
-                        <Text
-                            lang="zh-Hans"
-                            numberOfLines={1}
-                            className="min-w-0 grow basis-40 text-body text-ink-quiet"
-                        >
-                            {gloss}
-                        </Text>
-                    ) : null}
+                    <Text className="min-w-0 shrink text-title font-semibold text-ink">{row.word}</Text>
+                    {row.gloss ? <Gloss {...row} /> : null}
                 </Pressable>
             ))}
+            {children}
         </RowGroup>
     );
 }
