@@ -13,14 +13,14 @@ export const WORD_WEIGHTS = {
     capital: -1.14,
     /** It has "sb", "sth" or an ellipsis. */
     placeholder: -1.7,
-    possessive: 0.31,
+    possessive: 0.32,
     /** A verb with a particle, a preposition or an article after it. */
-    verbFirst: 0.15,
+    verbFirst: 0.16,
     articleFirst: -0.13,
     prepositionFirst: 0.34,
     prepositionLast: 0.37,
     onlyContentWords: -0.5,
-    noContentWord: -0.24,
+    noContentWord: -0.18,
 };
 
 export const EVERYDAY_WEIGHTS = {
@@ -29,19 +29,19 @@ export const EVERYDAY_WEIGHTS = {
     /** It has a star, a tag or the Oxford mark. */
     marked: 1.1,
     /** Every line of its meaning has a field label. */
-    onlyTechnical: -0.95,
+    onlyTechnical: -0.94,
     onlyFromWeb: -0.19,
     /** The count of its senses without such a label. */
-    generalSenses: -0.13,
+    generalSenses: -0.12,
     /** It is a whole gloss in CC-CEDICT; how many times; and how many times it stands anywhere in one. */
     isGloss: 0.69,
     asGloss: 0.35,
-    inGlosses: 0.19,
+    inGlosses: 0.18,
     /** ECDICT's English definitions use it, and how many times. */
     isInDefinitions: 0.92,
-    inDefinitions: -0.04,
+    inDefinitions: -0.05,
     /** How many headwords differ from it only by placeholders, and how many start with it. */
-    variants: 0.11,
+    variants: 0.09,
     longerPhrases: -0.07,
 };
 

@@ -27,10 +27,13 @@ const wordsOf = (text: string): string => `json_each('[' || replace(json_quote($
 
 const REWRITES = [['’', "'"], [".'", "'"], ...SEPARATORS.map((mark) => [mark, ' ']), [' to do sth', ' to']];
 
-/** Most headwords have no mark, and are spared the rewrites. */
-const SPACED_HEADWORD = `iif(entry.word GLOB '*[^a-zA-Z ]*' OR instr(entry.word, ' do sth'),
-    ${REWRITES.reduce((sql, [from, to]) => `replace(${sql}, ${quoted(from)}, ${quoted(to)})`, 'lower(entry.word)')},
-    lower(entry.word))`;
+/** In "prefer A to B" both letters are placeholders. "A" is left out of the key as an article is. */
+const WITHOUT_B = `iif(entry.word GLOB '* A * B' OR entry.word GLOB '* A * B[ .]*', replace(entry.word, ' B', ' sth'), entry.word)`;
+
+/** Most headwords have no mark or capital, and are spared the rewrites. */
+const SPACED_HEADWORD = `iif(entry.word GLOB '*[^a-z ]*' OR instr(entry.word, ' do sth'),
+    ${REWRITES.reduce((sql, [from, to]) => `replace(${sql}, ${quoted(from)}, ${quoted(to)})`, `lower(${WITHOUT_B})`)},
+    entry.word)`;
 
 const BUILD_KEYS = `
     CREATE TABLE dict_phrase_keys (key TEXT NOT NULL, word TEXT, PRIMARY KEY (key, word)) WITHOUT ROWID;

@@ -1,7 +1,6 @@
-import { TRANSLATED } from '@/dictionary-file/ranks';
 import { regularBases, withoutClitic } from '@/lookup/deinflection';
 import { isVariable, type Token } from '@/lookup/phrases/tokens';
-import { isParticleOrPreposition } from '@/lookup/phrases/word-classes';
+import { isComparative, isParticleOrPreposition } from '@/lookup/phrases/word-classes';
 import { isHeadword, MEANING, type MeaningRow } from '@/lookup/rows';
 import type { LookupSources } from '@/models/lookup';
 import type { SqlDatabase } from '@/models/sql';
@@ -21,56 +20,65 @@ const MAX_TERM_WORDS = 4;
 /** These three bound the work on any text and dictionary. Ordinary text stays far below them. */
 const MAX_WALK_STEPS = 300;
 const MAX_PHRASES_PER_KEY = 12;
-const MAX_CANDIDATES = 80;
+const MAX_CANDIDATES = 60;
+
+/** Whether a phrase key is this SQL text, or goes on from it after a space. "!" sorts straight after the space. */
+const opensKey = (words: string): string =>
+    `EXISTS (SELECT 1 FROM dict_phrase_keys WHERE key >= ${words} AND key < ${words} || '!')`;
 
 /**
- * `form` has what each token may stand for. `walk` joins forms into keys from left to right, and drops a key as soon
- * as no phrase starts with it. `term` has the strip keys of the technical terms, which have no phrase key.
- * The first row says whether the dictionary knows any word's forms.
+ * - `form` has what each token may stand for.
+ * - `walk` joins forms into keys from left to right, and drops a key as soon as no phrase opens with it.
+ * - `keyed` has the phrases with those keys, longest first. One word is enough only with "a" or "oneself".
+ * - `term` has strip keys, for the technical terms that have no phrase key.
+ *
+ * The first row is no phrase: its `places` is null when the dictionary knows no word's forms.
  */
 const CANDIDATES = `
     WITH RECURSIVE
     given (place, text) AS MATERIALIZED (SELECT value->>0, value->>1 FROM json_each(?)),
     form (place, text) AS MATERIALIZED (
-        SELECT * FROM given UNION SELECT place, lower(base) FROM given CROSS JOIN dict_forms ON form = text),
-    walk (start, place, places) AS (
-        SELECT opening || text, place, places || place
-        FROM form CROSS JOIN (
-            SELECT '' AS opening, '' AS places UNION ALL VALUES ('be ', '${LEFT_OUT},'), ('to ', '${LEFT_OUT},'))
-        WHERE opening = '' OR EXISTS (
-            SELECT 1 FROM dict_phrase_keys WHERE key > opening || text AND key < opening || text || '!')
+        SELECT * FROM given UNION SELECT place, lower(base) FROM given CROSS JOIN dict_forms link ON link.form = text),
+    opening (words, places) AS (VALUES ('', ''), ('be ', '${LEFT_OUT},'), ('to ', '${LEFT_OUT},')),
+    walk (words, size, place, places) AS (
+        SELECT words || text, 1, place, places || place FROM form CROSS JOIN opening WHERE ${opensKey('words || text')}
         UNION ALL
-        SELECT start || ' ' || text, form.place, places || ',' || form.place
+        SELECT words || ' ' || text, size + 1, form.place, places || ',' || form.place
         FROM walk CROSS JOIN form ON form.place BETWEEN walk.place + 1 AND walk.place + ${MAX_GAP_WORDS + 1}
-        WHERE EXISTS (
-            SELECT 1 FROM dict_phrase_keys WHERE key >= start || ' ' || text AND key < start || ' ' || text || '!')
+        WHERE ${opensKey(`words || ' ' || text`)}
         LIMIT ${MAX_WALK_STEPS}),
+    keyed (word, places) AS (
+        SELECT phrase.value, places
+        FROM walk CROSS JOIN json_each((
+            SELECT json_group_array(word) FROM (
+                SELECT word FROM dict_phrase_keys WHERE key = words LIMIT ${MAX_PHRASES_PER_KEY}))) phrase
+        WHERE size > 1 OR phrase.value LIKE 'a %' OR phrase.value LIKE '%self%'
+        ORDER BY size DESC LIMIT ${MAX_CANDIDATES}),
     term (sw, places) AS (
         SELECT text || (rest.value->>1), rest.value->>2
         FROM json_each(?) rest CROSS JOIN form ON place = rest.value->>0)
     SELECT NULL AS word, NULL AS meaning, (SELECT min(form) FROM dict_forms WHERE form > '') AS places
     UNION ALL
-    SELECT entry.word, ${MEANING}, places
-    FROM walk CROSS JOIN json_each((
-        SELECT json_group_array(word) FROM (
-            SELECT word FROM dict_phrase_keys WHERE key = start LIMIT ${MAX_PHRASES_PER_KEY}))) phrase
-        CROSS JOIN stardict entry ON ${isHeadword('phrase.value')}
+    SELECT entry.word, ${MEANING}, places FROM keyed CROSS JOIN stardict entry ON ${isHeadword('keyed.word')}
     UNION ALL
     SELECT entry.word, ${MEANING}, places
     FROM term CROSS JOIN stardict entry ON entry.rowid IN (
         SELECT rowid FROM stardict WHERE sw = term.sw COLLATE NOCASE LIMIT ${MAX_PHRASES_PER_KEY})
-    WHERE instr(entry.word, ' ') AND entry.translation GLOB '[[]*' AND ${TRANSLATED}
-    LIMIT ${MAX_CANDIDATES}`;
+    WHERE instr(entry.word, ' ') AND entry.translation GLOB '[[]*'
+    LIMIT ${MAX_CANDIDATES * 2}`;
 
 const BASES = `SELECT form, lower(base) AS base FROM json_each(?) CROSS JOIN dict_forms ON form = value`;
 
 const CANNOT = ['cannot', "can't", "couldn't"];
 const SHORT_BE = /'(?:s|m|re)$/;
-/** Comparatives hardly occur in phrases, while "letter" and "forest" would give "let" and "for". */
-const COMPARATIVE = /(?:er|est)$/;
 
-/** The token, and what spelling alone says that it may be a form of. */
-function spellingsOf({ text, wordClass }: Token): string[] {
+/** The fixed words that the token may be: itself, and what spelling alone says that it is a form of. */
+function spellingsOf(token: Token): string[] {
+    const { text, wordClass } = token;
+    if (isVariable(token)) {
+        // A headword's "doing" stands for any verb, but a text's may be the verb "do".
+        return text === 'doing' ? ['do'] : [];
+    }
     if (wordClass === 'be') {
         return [...new Set([text, withoutClitic(text), 'be'])];
     }
@@ -84,7 +92,8 @@ function spellingsOf({ text, wordClass }: Token): string[] {
     if (wordClass === 'subject' || text === 'you') {
         return [text, 'one'];
     }
-    return wordClass === 'content' && !COMPARATIVE.test(text) ? [text, ...regularBases(text)] : [text];
+    // A phrase's words are hardly ever compared, while "letter" and "forest" would give "let" and "for".
+    return wordClass === 'content' && !isComparative(text) ? [text, ...regularBases(text)] : [text];
 }
 
 type Rest = [start: number, stripKey: string, places: string];
@@ -128,7 +137,7 @@ async function search(
 
 /** It takes one statement, or three for a word list that has no forms of its own and borrows the bundled ones. */
 export async function findCandidates({ dictionary, bundled }: LookupSources, tokens: Token[]): Promise<Candidate[]> {
-    const spellings = tokens.map((token) => (isVariable(token) ? [] : spellingsOf(token)));
+    const spellings = tokens.map(spellingsOf);
     const { candidates, knowsForms } = await search(dictionary, tokens, spellings);
     if (knowsForms) {
         return candidates;

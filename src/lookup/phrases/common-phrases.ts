@@ -37,7 +37,7 @@ const PRESENT_THEN_OWN = `
         SELECT * FROM (SELECT word FROM dict_phrase_keys WHERE key >= ? AND key < ? LIMIT ${UNRANKED_ROWS})
         UNION SELECT * FROM (SELECT word FROM dict_phrase_words WHERE part = ? LIMIT ${UNRANKED_ROWS})
     ) own CROSS JOIN stardict entry ON ${isHeadword('own.word')}
-    ORDER BY place`;
+    ORDER BY place, word`;
 
 /** Sorts straight after a space, so it closes the range of the texts that go on from some words. */
 const AFTER_SPACE = '!';

@@ -18,6 +18,8 @@ export type Gap = {
     afterTensedVerb: boolean;
     /** Whether the right one ends the phrase, and the text goes on with a noun that it may govern. */
     governsNoun: boolean;
+    /** Whether the headword ends in a placeholder, as "spend sth on sth" does. */
+    takesSecondObject: boolean;
     /** Whether the phrase has three fixed words or more, which seldom meet by chance. */
     isInLongPhrase: boolean;
 };
@@ -30,10 +32,13 @@ const MAX_MODIFIERS = 2;
 /** No object ends in such a word: "had conferred on" is not "have sth on". */
 const PARTICIPLE = /..[^e]ed$/;
 
+const INDEFINITE_ARTICLE = /^an?$/;
+
+const PERSONAL_PRONOUNS = new Set(['me', 'you', 'him', 'it', 'us', 'them']);
 const PEOPLE = new Set(['sb', 'somebody', 'someone', 'me', 'you', 'him', 'her', 'us']);
 const THINGS = new Set(['sth', 'something', 'it', 'this', 'that']);
 
-const isPossessive = ({ text, wordClass }: Token): boolean => wordClass === 'possessive' || text.endsWith("'s");
+const isPossessive = ({ text, wordClass }: Token): boolean => wordClass === 'possessive' || /'s$|s'$/.test(text);
 const isAdverb = ({ wordClass }: Token): boolean => wordClass === 'adverb';
 
 /** Whether the words may be one object, such as "it all" or "her old car", with any adverb or particle after it. */
@@ -50,7 +55,8 @@ function isObject(words: Token[]): boolean {
                 return place === 0 || wordClass === 'placeholder' || text === 'one' || words[place - 1].text === 'of';
             }
             const joins = (text === 'of' || text === 'and' || text === 'but') && place > 0 && place < last;
-            return joins || wordClass === 'content' || wordClass === 'adverb' || (text === 'back' && place > 0);
+            const isNoun = wordClass === 'content' && !PERSONAL_PRONOUNS.has(words[place - 1]?.text);
+            return joins || isNoun || wordClass === 'adverb' || (text === 'back' && place > 0);
         })
     );
 }
@@ -59,7 +65,12 @@ function isObject(words: Token[]): boolean {
 function areModifiers(words: Token[]): boolean {
     const first = words.findIndex(({ wordClass }) => !introducesNoun(wordClass));
     const modifiers = first < 0 ? [] : words.slice(first);
-    return modifiers.filter(isContent).length <= MAX_MODIFIERS && modifiers.every((w) => isContent(w) || isAdverb(w));
+    return (
+        modifiers.filter(isContent).length <= MAX_MODIFIERS &&
+        modifiers.every(
+            (word, place) => isContent(word) || (isAdverb(word) && (place === 0 || place < modifiers.length - 1)),
+        )
+    );
 }
 
 /** Without such a sign, "high quality school" would be a use of "high school". */
@@ -127,6 +138,10 @@ export function weighGap(gap: Gap, evidence: Evidence): 'regular' | 'odd' | 'imp
         if (!kept && variable.wordClass === 'reflexive') {
             return 'impossible';
         }
+        // "to mention Daisy's name" is not "to one's name".
+        if (kept && !placeholder && variable.wordClass === 'possessive' && kept !== words[0] && isContent(words[0])) {
+            return 'impossible';
+        }
         evidence[kept ? 'variableKept' : 'variableLost']++;
         evidence.otherPerson += Number(!!kept && differsInPerson(variable, kept));
         words = words.filter((word) => word !== kept);
@@ -136,6 +151,10 @@ export function weighGap(gap: Gap, evidence: Evidence): 'regular' | 'odd' | 'imp
         evidence.objectLost += Number(!!placeholder);
         return 'regular';
     }
+    // "laid a foundation for" is about the foundation, and is no use of "lay for".
+    if (!placeholder && gap.right.wordClass === 'preposition' && INDEFINITE_ARTICLE.test(words[0].text)) {
+        return 'impossible';
+    }
     if (!placeholder) {
         evidence.insertion++;
         return allowsInsertion({ ...gap, words }) ? 'regular' : 'odd';
@@ -144,6 +163,9 @@ export function weighGap(gap: Gap, evidence: Evidence): 'regular' | 'odd' | 'imp
     evidence.otherPerson += Number(words.length === 1 && differsInPerson(placeholder, words[0]));
     // In a frame such as "not only ... but also", the ellipsis stands for anything at all.
     const isInFrame = !isContent(gap.left) && !isContent(gap.right);
-    const mayTakeObject = gap.afterVerb || !isContent(gap.left) || !isContent(gap.right);
+    // "has a chip on his shoulder" is neither "have sth on" nor "have sth on sb".
+    const expectsNoun = gap.takesSecondObject && !LIGHT_VERBS.has(gap.left.text);
+    const isPrepositional = gap.right.wordClass === 'twoWayParticle' && gap.governsNoun && !expectsNoun;
+    const mayTakeObject = !isPrepositional && (gap.afterVerb || !isContent(gap.left) || !isContent(gap.right));
     return (isInFrame && placeholder.text === ELLIPSIS) || (mayTakeObject && isObject(words)) ? 'regular' : 'odd';
 }

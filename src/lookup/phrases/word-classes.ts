@@ -26,9 +26,10 @@ const CLOSED_CLASSES = {
     be: split("be am is are was were been being isn't aren't wasn't weren't"),
     auxiliary: split(`will would can could shall should may might must cannot won't wouldn't can't couldn't shouldn't
         don't doesn't didn't hasn't haven't hadn't`),
-    conjunction: split('and or but if because when while although though unless which who whom where whether nor'),
+    conjunction: split(`and or but if because when while although though unless which who whom where whether either
+        neither nor`),
     adverb: split(`not never always often also just still even quite very too so rather right straight already well
-        again ever almost soon now then here today yesterday tomorrow later`),
+        only again ever almost soon now then here today yesterday tomorrow later`),
 };
 
 /** `content` is every word of an open class: a noun, a verb or an adjective. */
@@ -45,6 +46,19 @@ const NOUN_IN_LY = /(?:fami|supp|rep|app|assemb|ita|monopo|butterf)ly$/;
 /** The class of a lowercase word. */
 export function classOf(word: string): WordClass {
     return CLASS_OF_WORD.get(word) ?? (ADVERB_ENDING.test(word) && !NOUN_IN_LY.test(word) ? 'adverb' : 'content');
+}
+
+/** Words of the closed classes that are verbs too: "back it up", "round them off". */
+const ALSO_VERBS = ['back', 'round', 'forward', 'like', 'even'];
+
+/** Whether the word may be a verb. */
+export function mayBeVerb(word: string): boolean {
+    return classOf(word) === 'content' || ALSO_VERBS.includes(word);
+}
+
+/** Whether the word has the ending of a comparative or a superlative. */
+export function isComparative(word: string): boolean {
+    return /(?:er|est)$/.test(word);
 }
 
 /** Whether the class is that of "up", "on" or "with". */
