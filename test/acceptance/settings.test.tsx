@@ -81,9 +81,10 @@ test('the language and the AI switch apply at once and outlast a restart', async
 
     await relaunch();
     await openEntry('abandon');
-    for (const text of ['高考', '四级', '六级', '考研', '托福', '牛津核心词', '过去分词', '及物动词']) {
+    for (const text of ['高考', '四级', '六级', '考研', '托福', '牛津核心词', '过去分词']) {
         expect(screen.getByText(text)).toBeOnTheScreen();
     }
+    expect(screen.getByLabelText('及物动词')).toBeOnTheScreen();
     goBack();
     openSettings();
     expect(isSwitchedOn('AI 讲解')).toBe(false);

@@ -11,8 +11,8 @@ import { usePalette } from '@/styles/palette';
 type Props = {
     /** The box opens with this text. Give it a new `key` to set another. */
     initialText: string;
-    /** Whether the box takes the keyboard as it opens. By default an empty one does. */
-    autoFocus?: boolean;
+    /** Whether the box takes the keyboard as it opens. */
+    autoFocus: boolean;
     hasText: boolean;
     onChange(text: string): void;
     onSubmit(text: string): void;
@@ -66,7 +66,7 @@ export default function QueryBox({ initialText, autoFocus, hasText, onChange, on
                 placeholderTextColor={palette.inkQuiet}
                 cursorColor={palette.brand}
                 defaultValue={defaultValue}
-                autoFocus={autoFocus ?? initialText === ''}
+                autoFocus={autoFocus}
                 // Never on while typing: Android would select all at the next layout, and a key would wipe it.
                 selectTextOnFocus={hasText && !isFocused}
                 autoCapitalize="none"
