@@ -17,7 +17,10 @@ const MAX_ROWS_INDEXED_WHOLE = 100_000;
 const TECHNICAL = `(entry.translation GLOB '[[]?]*' OR entry.translation GLOB '[[]网络]*')`;
 
 /** The marks that part the words of a headword. A full stop is among them, which covers "sb." and "...". */
-const SEPARATORS = [...'.,?!-/()…'];
+const SEPARATORS = [...'.,?!-/()'];
+
+/** What a headword is written with, and what its key takes in that place. "sb.'s" must go before the full stop. */
+const REWRITES = [[".'", "'"], ...SEPARATORS.map((mark) => [mark, ' ']), [' to do sth', ' to']];
 
 const quoted = (text: string): string => `'${text.split("'").join("''")}'`;
 const sqlList = (words: string[]): string => `(${words.map(quoted).join(', ')})`;
@@ -25,25 +28,30 @@ const sqlList = (words: string[]): string => `(${words.map(quoted).join(', ')})`
 /** The words of an SQL text, as a table with the column `value`. */
 const wordsOf = (text: string): string => `json_each('[' || replace(json_quote(${text}), ' ', '","') || ']')`;
 
-const REWRITES = [['’', "'"], [".'", "'"], ...SEPARATORS.map((mark) => [mark, ' ']), [' to do sth', ' to']];
+/** SQL for the phrase key of an SQL text. Most headwords have no mark or capital, and are spared the rewrites. */
+function phraseKeyOf(text: string): string {
+    // In "prefer A to B" both letters are placeholders. "A" is left out as an article is.
+    const withoutB = `iif(${text} || ' ' GLOB '* A * B[ .]*', replace(${text}, ' B', ' sth'), ${text})`;
+    const rewritten = REWRITES.reduce(
+        (sql, [from, to]) => `replace(${sql}, ${quoted(from)}, ${quoted(to)})`,
+        `lower(${withoutB})`,
+    );
+    const spaced = `iif(${text} GLOB '*[^a-z ]*' OR instr(${text}, ' do sth'), ${rewritten}, ${text})`;
+    const leftOut = sqlList(['', ...VARIABLE_WORDS]);
+    return `(SELECT group_concat(value, ' ') FROM ${wordsOf(spaced)} WHERE value NOT IN ${leftOut})`;
+}
 
-/** In "prefer A to B" both letters are placeholders. "A" is left out of the key as an article is. */
-const WITHOUT_B = `iif(entry.word GLOB '* A * B' OR entry.word GLOB '* A * B[ .]*', replace(entry.word, ' B', ' sth'), entry.word)`;
+/** The keys of the phrases among the rows of `from`, which has the `stardict` row `entry` and the SQL text. */
+const addKeys = (text: string, from: string): string => `
+    INSERT OR IGNORE INTO dict_phrase_keys SELECT ${phraseKeyOf(text)}, entry.word FROM ${from}
+    WHERE (instr(${text}, ' ') OR instr(${text}, '..')) AND ${TRANSLATED}
+        AND ((SELECT max(rowid) FROM stardict) <= ${MAX_ROWS_INDEXED_WHOLE} OR NOT ${TECHNICAL})`;
 
-/** Most headwords have no mark or capital, and are spared the rewrites. */
-const SPACED_HEADWORD = `iif(entry.word GLOB '*[^a-z ]*' OR instr(entry.word, ' do sth'),
-    ${REWRITES.reduce((sql, [from, to]) => `replace(${sql}, ${quoted(from)}, ${quoted(to)})`, `lower(${WITHOUT_B})`)},
-    entry.word)`;
-
+/** Headwords with curly apostrophes, odd spaces or the like are keyed by their normalised form too. */
 const BUILD_KEYS = `
     CREATE TABLE dict_phrase_keys (key TEXT NOT NULL, word TEXT, PRIMARY KEY (key, word)) WITHOUT ROWID;
-    INSERT OR IGNORE INTO dict_phrase_keys
-    SELECT (
-        SELECT group_concat(value, ' ') FROM ${wordsOf(SPACED_HEADWORD)}
-        WHERE value NOT IN ${sqlList(['', ...VARIABLE_WORDS])}), entry.word
-    FROM stardict entry
-    WHERE (instr(entry.word, ' ') OR instr(entry.word, '..') OR instr(entry.word, '…')) AND ${TRANSLATED}
-        AND ((SELECT max(rowid) FROM stardict) <= ${MAX_ROWS_INDEXED_WHOLE} OR NOT ${TECHNICAL})`;
+    ${addKeys('entry.word', 'stardict entry')};
+    ${addKeys('folded.key', 'dict_folded folded CROSS JOIN stardict entry ON entry.word = folded.word COLLATE NOCASE')}`;
 
 /** Particles and prepositions are in too many phrases for an unranked list of them to be of use. */
 const BUILD_WORDS = `
@@ -53,7 +61,7 @@ const BUILD_WORDS = `
     WHERE part.key > 0 AND part.value NOT IN ${sqlList([...ADVERB_PARTICLES, ...TWO_WAY_PARTICLES, ...PREPOSITIONS])}
     ORDER BY 1, 2`;
 
-/** Builds both tables. */
+/** Builds both tables. It needs `dict_folded`. */
 export async function buildPhraseKeys(db: SqlDatabase, onPage: () => void): Promise<void> {
     await db.exec(BUILD_KEYS);
     onPage();

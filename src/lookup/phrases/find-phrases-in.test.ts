@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findPhrasesIn } from '@/lookup/phrases/find-phrases-in';
 
@@ -13,6 +13,7 @@ const VERBS = Object.entries({
     bite: 'p:bit',
     can: 'p:could',
     lay: 'p:laid',
+    lose: 'p:lost',
     good: 'r:better/t:best',
 }).map(([word, exchange]) => ({ word, translation: 'v. 词', exchange }));
 
@@ -124,6 +125,17 @@ test('a two-column list borrows irregular forms from the bundled data', async ()
     const list = { dictionary: await dictionaryOf(PHRASES), bundled: sources.dictionary };
     expect(await found('gave it up', list)).toEqual(['give up']);
     expect(await found('depended on them', list)).toEqual(['depend on']);
+});
+
+test.each([
+    ['lose one’s temper', 'lost his temper'],
+    ['Put\u00a0Off', 'put it off'],
+    ['stop…from…', 'stopped him from going'],
+    ["pull sb.'s leg", 'pulling my leg'],
+    ['look forward to (doing) sth.', 'looked forward to the trip'],
+    ['take sb./sth.  away', 'take them away'],
+])('a list that writes "%s" is found in "%s"', async (word, text) => {
+    expect(await found(text, await sourcesOf([{ word, translation: '短语' }, ...VERBS]))).toEqual([word]);
 });
 
 test('a large dictionary finds its technical terms without phrase keys', async () => {
