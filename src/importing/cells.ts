@@ -38,7 +38,7 @@ export const isBlank = (cell: string): boolean => cell.trim() === '';
 
 /** Whether the cell could be an English word or phrase, and not a number, a phonetic in brackets or a meaning. */
 export function isEnglishWord(cell: string): boolean {
-    return /[a-z]/i.test(cell) && !/^\s*[[/]/.test(cell) && !hasChinese(cell);
+    return /[a-z]/i.test(cell) && !/^\s*[[/]/.test(cell) && !hasChinese(cell) && Number.isNaN(Number(cell));
 }
 
 /** Why a row with this word can't be an entry, if it can't. */

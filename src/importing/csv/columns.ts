@@ -29,6 +29,8 @@ export function isHeader(cells: string[]): boolean {
     return names.includes('word') && names.includes('translation');
 }
 
+const isPadded = (cells: string[]): boolean => cells.some((cell) => cell !== cell.trim());
+
 /** The columns that a header row names. */
 export function columnsNamed(header: string[]): Columns {
     const names = header.map(normalise);
@@ -38,18 +40,23 @@ export function columnsNamed(header: string[]): Columns {
         ) as Columns['places'],
         names: header.map((name) => name.trim()),
         bounded: true,
-        padded: header.some((name) => name !== name.trim()),
+        padded: isPadded(header),
     };
 }
 
 /** The user's two columns, and any other fields that the file's own header, which may be empty, names. */
-export function columnsChosen({ word, translation }: CsvColumns, header: string[]): Columns {
+export function columnsChosen({ word, translation }: CsvColumns, header: string[], firstRow: string[]): Columns {
     const { places, names } = columnsNamed(header);
     const taken = [word - 1, translation - 1];
     for (const field of FIELDS.filter((name) => taken.includes(places[name]))) {
         places[field] = ABSENT;
     }
-    return { places: { ...places, word: taken[0], translation: taken[1] }, names, bounded: false, padded: true };
+    return {
+        places: { ...places, word: taken[0], translation: taken[1] },
+        names,
+        bounded: false,
+        padded: isPadded(firstRow),
+    };
 }
 
 /** Whether the row has an English word and a Chinese meaning at these indexes. */

@@ -49,11 +49,16 @@ export const INSERT_ROWS = `
         FROM json_each(?) LIMIT -1 OFFSET 0
     )`;
 
-/** Rows on their way to JSON. Hermes pays for each call of a built-in, so they are converted together. */
+/**
+ * Rows on their way to JSON. Hermes pays for each call of a built-in, so they are converted together, and
+ * the arrays are written over from the start rather than emptied and grown again.
+ */
 export type PendingRows = {
+    count: number;
     words: string[];
     /** Three for each row: its member's name, an empty string that becomes the colon, and its value. */
     items: (SqlValue | SqlValue[])[];
+    /** The number of the row that was added last. */
     lastRow: number;
 };
 
@@ -91,8 +96,12 @@ export function createRowWriter({ places }: Columns, pending: PendingRows): RowW
                 value.push(numberOf(cells[collins]), numberOf(cells[oxford]));
             }
         }
-        pending.words.push(word);
-        pending.items.push(FORM_PREFIXES[form] + word, '', value);
+        const { words, items } = pending;
+        const index = pending.count++;
+        words[index] = word;
+        items[index * 3] = FORM_PREFIXES[form] + word;
+        items[index * 3 + 1] = '';
+        items[index * 3 + 2] = value;
         pending.lastRow = row;
     };
 }
@@ -114,16 +123,15 @@ function unusualWords(words: string[]): number[] {
     return found;
 }
 
-/** Takes the first `count` rows out, as the members of a JSON object. */
-export function takeMembers(pending: PendingRows, count: number): string {
-    const { words, items } = pending;
-    pending.words = words.splice(count);
-    pending.items = items.splice(count * 3);
+/** The pending rows from index `start` up to `end`, as the members of a JSON object. */
+export function membersOf(pending: PendingRows, start: number, end: number): string {
+    const words = pending.words.slice(start, end);
+    const items = pending.items.slice(start * 3, end * 3);
     const unusual = unusualWords(words);
     stripKeys(unusual.map((index) => words[index])).forEach((key, at) => {
         const index = unusual[at];
         items[index * 3] = `${(items[index * 3] as string)[0]}=${key} ${words[index]}`;
     });
     // No value is an empty string, and inside a string a quote always follows a backslash.
-    return JSON.stringify(items).slice(1, -1).split(',"",').join(':');
+    return JSON.stringify(items).slice(1, -1).replaceAll(',"",', ':');
 }

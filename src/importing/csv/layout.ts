@@ -36,10 +36,10 @@ function startByChoice(rows: string[][], chosen: CsvColumns): Start {
     const above = rows[fromRow - 2] ?? [];
     const first = rows[fromRow - 1] ?? [];
     if (isHeader(first)) {
-        return { columns: columnsChosen(chosen, first), fromRow, headerRow: fromRow };
+        return { columns: columnsChosen(chosen, first, first), fromRow, headerRow: fromRow };
     }
     const aboveIsEntry = looksLikeEntry(above, { word: word - 1, translation: translation - 1 });
-    return { columns: columnsChosen(chosen, aboveIsEntry ? [] : above), fromRow, headerRow: 0 };
+    return { columns: columnsChosen(chosen, aboveIsEntry ? [] : above, first), fromRow, headerRow: 0 };
 }
 
 /** The layout of the file that starts with `head`. Fails if it is in another encoding, or its columns are unknown. */

@@ -1,6 +1,6 @@
 import { ENTRY_TABLE_COLUMNS } from '@/dictionary-file/schema';
 import type { ByteStream } from '@/importing/byte-stream';
-import { INSERT_ROWS, takeMembers, type PendingRows } from '@/importing/csv/insert';
+import { INSERT_ROWS, membersOf, type PendingRows } from '@/importing/csv/insert';
 import type { CsvLayout } from '@/importing/csv/layout';
 import { createCsvParser } from '@/importing/csv/parser';
 import { createRowReader } from '@/importing/csv/rows';
@@ -27,7 +27,7 @@ export async function loadCsv(
 ): Promise<number> {
     await db.exec(`CREATE TABLE stardict (${ENTRY_TABLE_COLUMNS})`);
 
-    const pending: PendingRows = { words: [], items: [], lastRow: -1 };
+    const pending: PendingRows = { count: 0, words: [], items: [], lastRow: -1 };
     let batch = { parts: [] as string[], rows: 0, chars: 0 };
     let total = 0;
     let inserting: Promise<unknown> = Promise.resolve();
@@ -43,15 +43,17 @@ export async function loadCsv(
 
     /** Rows become JSON a piece of the file at a time, so that no step holds the thread for long. */
     async function packPending(): Promise<void> {
-        while (pending.words.length > 0) {
-            const rows = Math.min(pending.words.length, BATCH_ROWS - batch.rows);
-            const part = takeMembers(pending, rows);
+        for (let start = 0; start < pending.count;) {
+            const rows = Math.min(pending.count - start, BATCH_ROWS - batch.rows);
+            const part = membersOf(pending, start, start + rows);
+            start += rows;
             batch = { parts: [...batch.parts, part], rows: batch.rows + rows, chars: batch.chars + part.length };
             total += rows;
             if (batch.rows === BATCH_ROWS || batch.chars > BATCH_CHARS) {
                 await sendBatch();
             }
         }
+        pending.count = 0;
         tracker.step({ rows: total });
     }
 

@@ -22,6 +22,25 @@ export type CsvParser = {
 /** Rows are numbered as in a spreadsheet, where one whose cell `spansLines` counts once. `text` is as it was written. */
 export type RowHandler = (cells: string[], row: number, text: string, spansLines: boolean) => void;
 
+/** The cells of a line whose quotes each enclose one whole cell, as most do; null for any other line. */
+function simplyQuotedCells(line: string, separator: string): string[] | null {
+    // Each quoted cell shrinks to one quote while the line is split, and is then put back.
+    const parts = line.split('"');
+    let outside = parts[0];
+    for (let index = 2; index < parts.length; index += 2) {
+        outside += '"' + parts[index];
+    }
+    const cells = outside.split(separator);
+    for (let index = 1, at = -1; index < parts.length; index += 2) {
+        at = cells.indexOf('"', at + 1);
+        if (at === -1) {
+            return null;
+        }
+        cells[at] = parts[index];
+    }
+    return cells;
+}
+
 /** Makes a parser that gives each row, blank ones too. A last row with no line end goes to `onLastRow`. */
 export function createCsvParser(separator: string, onRow: RowHandler, onLastRow = onRow): CsvParser {
     let partialLine = '';
@@ -103,30 +122,9 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
         return openCell === null;
     }
 
-    /** The cells of a line whose quotes, if any, each enclose one whole cell; null for any other line. */
-    function simpleCells(line: string): string[] | null {
-        if (!line.includes('"')) {
-            return line.split(separator);
-        }
-        // Each quoted cell shrinks to one quote while the line is split, and is then put back.
-        const parts = line.split('"');
-        let outside = parts[0];
-        for (let index = 2; index < parts.length; index += 2) {
-            outside += '"' + parts[index];
-        }
-        const found = outside.split(separator);
-        for (let index = 1, at = -1; index < parts.length; index += 2) {
-            at = found.indexOf('"', at + 1);
-            if (at === -1) {
-                return null;
-            }
-            found[at] = parts[index];
-        }
-        return found;
-    }
-
     function takeLine(line: string, handle: RowHandler): void {
-        const simple = openCell === null && line.length <= ALWAYS_FITS_CHARS ? simpleCells(line) : null;
+        const simple =
+            openCell === null && line.length <= ALWAYS_FITS_CHARS ? simplyQuotedCells(line, separator) : null;
         if (simple) {
             handle(simple, row++, line, false);
         } else if (takeCells(line)) {
@@ -140,6 +138,27 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
         }
     }
 
+    function takeLines(text: string): void {
+        const lines = text.split('\n');
+        partialLine = lines.pop() as string;
+        // One search for the next quote serves all the lines before it.
+        let nextQuote = -1;
+        for (let index = 0, start = 0, count = lines.length; index < count; index++) {
+            const line = lines[index];
+            const end = start + line.length;
+            if (nextQuote < start) {
+                const found = text.indexOf('"', start);
+                nextQuote = found === -1 ? text.length : found;
+            }
+            if (nextQuote > end && openCell === null && end - start <= ALWAYS_FITS_CHARS) {
+                onRow(line.split(separator), row++, line, false);
+            } else {
+                takeLine(line, onRow);
+            }
+            start = end + 1;
+        }
+    }
+
     return {
         push(text) {
             if (text === '') {
@@ -148,12 +167,7 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
             const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
             endedOnCr = text[text.length - 1] === '\r';
             const unified = fresh.includes('\r') ? fresh.split('\r\n').join('\n').split('\r').join('\n') : fresh;
-            const lines = unified.split('\n');
-            lines[0] = partialLine + lines[0];
-            partialLine = lines.pop() as string;
-            for (let index = 0; index < lines.length; index++) {
-                takeLine(lines[index], onRow);
-            }
+            takeLines(partialLine + unified);
             checkSize(rowText + partialLine);
         },
         end() {

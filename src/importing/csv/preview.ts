@@ -20,7 +20,7 @@ const MEANING_HEADING = /^\s*(中文|汉语)?(释义|词义|含义|意思|翻译
 /** The index of the column with the most different cells that pass the test; the first on a tie. */
 function fullestColumn(rows: string[][], indexes: number[], passes: (cell: string) => boolean): number {
     const counts = indexes.map((index) => new Set(rows.map((cells) => cells[index]).filter(passes)).size);
-    return indexes[counts.indexOf(Math.max(...counts))] ?? 0;
+    return indexes[counts.indexOf(Math.max(...counts))];
 }
 
 function likelyPlaces(rows: string[][]): { word: number; translation: number } {
@@ -29,7 +29,8 @@ function likelyPlaces(rows: string[][]): { word: number; translation: number } {
         return columnsNamed(header).places;
     }
     const indexes = rows[0].map((_, index) => index);
-    const word = fullestColumn(rows, indexes, isEnglishWord);
+    // Labels such as "Unit 1" have digits, which words seldom do.
+    const word = fullestColumn(rows, indexes, (cell) => isEnglishWord(cell) && !/\d/.test(cell));
     // The meaning mostly follows its word, so those columns come first.
     const others = [...indexes.slice(word + 1), ...indexes.slice(0, word)];
     return { word, translation: fullestColumn(rows, others, hasChinese) };
@@ -55,7 +56,7 @@ function decodes(head: Uint8Array, encoding: CsvEncoding): boolean {
 function previewOf(head: Uint8Array, encoding: CsvEncoding): CsvPreview {
     const text = decodeLoosely(labelOf(encoding, head), head.subarray(0, HEAD_BYTES));
     const first = tableOf(text).rows.slice(0, PREVIEW_ROWS);
-    const width = Math.min(PREVIEW_COLUMNS, Math.max(1, ...first.map((cells) => cells.length)));
+    const width = Math.min(PREVIEW_COLUMNS, Math.max(2, ...first.map((cells) => cells.length)));
     // A file that opens with an unclosed quote has no whole row.
     const rows = (first.length > 0 ? first : [[text]]).map((cells) =>
         Array.from({ length: width }, (_, index) => cells[index] ?? ''),

@@ -3,6 +3,7 @@ import { columnsNamed, isHeader, type Columns } from '@/importing/csv/columns';
 import { createRowWriter, type PendingRows, type RowWriter } from '@/importing/csv/insert';
 import type { CsvLayout } from '@/importing/csv/layout';
 import type { RowHandler } from '@/importing/csv/parser';
+import { createQuickCheck, type QuickCheck } from '@/importing/csv/quick-check';
 import { swallowsRows } from '@/importing/csv/stray-quotes';
 import { ImportError } from '@/importing/import-error';
 import type { Tally } from '@/importing/tally';
@@ -29,6 +30,8 @@ function isFiller(cells: string[]): boolean {
 /** A quick test that a header passes, and little else. */
 const mayHoldHeader = (text: string): boolean => text.includes('ranslation') || text.includes('RANSLATION');
 
+const trimmed = (cell: string): string => cell.trim();
+
 function decodeCells(cells: string[]): void {
     for (let index = 0, count = cells.length; index < count; index++) {
         if (cells[index].length > 1 && cells[index].includes('\\')) {
@@ -42,26 +45,15 @@ export function createRowReader(layout: CsvLayout, tally: Tally, pending: Pendin
     const { fromRow, headerRow, separator } = layout;
     let columns: Columns;
     let write: RowWriter;
-    let wordAt: number;
+    /** The indexes of the cells that are imported, or known to be ignored. */
+    let known: Set<number>;
     /** How many cells a whole row has. Without a header, the first entry sets it. */
     let width: number;
-    /** The indexes of the cells that are imported or known to be ignored. */
-    let known: Set<number>;
-    /** A row of this many cells may be spared the full checks; 0 while none may. */
-    let routineWidth = 0;
+    /** Null until an entry has passed the full checks. */
+    let quickCheck: QuickCheck | null;
     let isHeaderNear = false;
     let entries = 0;
     let hasShortRows = false;
-
-    function adopt(next: Columns): void {
-        columns = next;
-        write = createRowWriter(next, pending);
-        wordAt = next.places.word;
-        width = next.bounded ? next.names.length : 0;
-        known = new Set(Object.values(next.places));
-        routineWidth = 0;
-        next.names.forEach((name, index) => name !== '' && ignore(index));
-    }
 
     function ignore(index: number): void {
         if (!known.has(index)) {
@@ -70,10 +62,20 @@ export function createRowReader(layout: CsvLayout, tally: Tally, pending: Pendin
         }
     }
 
+    function adopt(next: Columns): void {
+        columns = next;
+        write = createRowWriter(next, pending);
+        known = new Set(Object.values(next.places));
+        width = next.bounded ? next.names.length : 0;
+        quickCheck = null;
+        // A column with no name is listed only once something is found in it.
+        next.names.forEach((name, index) => name !== '' && ignore(index));
+    }
+
     /** Files joined end to end repeat their header, or bring another, which takes over. */
     function takeHeader(cells: string[], text: string): boolean {
-        const { names } = columns;
-        if (cells[wordAt]?.trim() === names[wordAt] && cells.map((cell) => cell.trim()).join() === names.join()) {
+        const { names, places } = columns;
+        if (cells[places.word]?.trim() === names[places.word] && cells.map(trimmed).join() === names.join()) {
             return true;
         }
         const isNew = mayHoldHeader(text) && isHeader(cells);
@@ -92,32 +94,30 @@ export function createRowReader(layout: CsvLayout, tally: Tally, pending: Pendin
         }
         width ||= raw.length;
         hasShortRows ||= raw.length < width;
-        const cells = columns.padded ? raw.map((cell) => cell.trim()) : raw;
-        const hasExtraCells = columns.bounded && !cells.slice(width).every(isBlank);
-        const word = decodeEscapes((cells[wordAt] ?? '').trim());
-        const fault = wordFault(word) ?? (hasExtraCells ? 'extraCells' : null);
+        const cells = columns.padded ? raw.map(trimmed) : raw;
+        const word = decodeEscapes((cells[columns.places.word] ?? '').trim());
+        const fault = wordFault(word) ?? (columns.bounded && !cells.slice(width).every(isBlank) ? 'extraCells' : null);
         if (fault) {
             tally.skip(fault, row, word);
             return;
         }
         cells.forEach((cell, index) => isBlank(cell) || ignore(index));
-        if (!columns.padded && row > headerRow && cells.length === width && cells.every((_, at) => known.has(at))) {
-            routineWidth = width;
-        }
-        write(word, cells.map(decodeEscapes), row);
+        decodeCells(cells);
+        write(word, cells, row);
         entries++;
+        if (row > headerRow) {
+            quickCheck ??= createQuickCheck(columns, known, hasShortRows ? 1 : width, width);
+        }
     };
 
-    const read: RowHandler = (cells, row, text, spansLines) => {
-        // Nearly every row is plainly an entry, and is spared the full checks.
-        const word = cells.length === routineWidth && !spansLines ? cells[wordAt].trim() : '';
-        const first = word.charCodeAt(0);
-        const isRoutine = first > 0x2f && first < 0x7b && !(isHeaderNear && mayHoldHeader(text));
+    const read: RowHandler = (raw, row, text, spansLines) => {
+        const word = quickCheck && !spansLines ? quickCheck(raw) : null;
         const hasEscapes = text.includes('\\');
-        if (!isRoutine || (hasEscapes && word.includes('\\'))) {
-            readWithCare(cells, row, text, spansLines);
+        if (word === null || (hasEscapes && word.includes('\\')) || (isHeaderNear && mayHoldHeader(text))) {
+            readWithCare(raw, row, text, spansLines);
             return;
         }
+        const cells = columns.padded ? raw.map(trimmed) : raw;
         if (hasEscapes) {
             decodeCells(cells);
         }
@@ -129,8 +129,8 @@ export function createRowReader(layout: CsvLayout, tally: Tally, pending: Pendin
     return {
         lookAhead(text) {
             isHeaderNear = mayHoldHeader(text);
-            // The first row began in the text before.
-            routineWidth = 0;
+            // The first row began in the text before, so it gets the full checks.
+            quickCheck = null;
         },
         read,
         readLast(cells, row, text, spansLines) {
