@@ -20,4 +20,4 @@ export const ADVERB_PARTICLES = 'up down out off away back apart aside together 
 export const TWO_WAY_PARTICLES = 'in on over through around round about along across by behind'.split(' ');
 
 export const PREPOSITIONS = `to of for with at from into onto upon against after before under without within between
-    among towards toward beyond during near above below as like than`.split(/\s+/);
+    among towards toward beyond during near above below as like than until till since despite`.split(/\s+/);

@@ -1,9 +1,10 @@
 import type { Candidate } from '@/lookup/phrases/candidates';
 import { type Evidence, noEvidence } from '@/lookup/phrases/evidence';
 import { hasImpossibleForm, isChanceMeeting } from '@/lookup/phrases/false-matches';
-import { differsInPerson, fills, weighGap } from '@/lookup/phrases/gaps';
+import { weighGap } from '@/lookup/phrases/gaps';
 import { type Pattern, patternOf } from '@/lookup/phrases/pattern';
 import { followsDeterminer, isContent, nextInClause, type Token } from '@/lookup/phrases/tokens';
+import { weighVariables } from '@/lookup/phrases/variable-words';
 import { introducesNoun, mayBeVerb, standsForNoun } from '@/lookup/phrases/word-classes';
 
 // Lays a candidate's headword over the text, and counts what fits and what does not.
@@ -16,22 +17,18 @@ const WEB_GLOSS = '[网络]';
 
 /** Weighs the variable words at one end of the headword, and gives how many words of the text they take. */
 function weighEnd(variables: Token[], neighbour: Token | undefined, evidence: Evidence): number | null {
-    const variable = variables.find(({ wordClass }) => wordClass !== 'placeholder');
-    if (!variable) {
-        evidence.objectAfter += Math.min(variables.length, 1);
-        return 0;
-    }
-    if (neighbour && fills(variable, neighbour)) {
-        evidence.variableKept++;
-        evidence.otherPerson += Number(differsInPerson(variable, neighbour));
-        return 1;
-    }
-    evidence.variableLost++;
-    return variable.wordClass === 'reflexive' ? null : 0;
+    const words = neighbour ? [neighbour] : [];
+    const rest = weighVariables(variables, words, evidence);
+    evidence.objectAfter += Number(
+        variables.length > 0 && variables.every(({ wordClass }) => wordClass === 'placeholder'),
+    );
+    return rest && words.length - rest.length;
 }
 
-function startsNoun(token: Token | undefined): boolean {
-    return !!token && (isContent(token) || introducesNoun(token.wordClass) || standsForNoun(token.wordClass));
+/** Whether the text goes on with a noun for this word to govern. In "turned it down last week" it does not. */
+function governsNoun({ wordClass }: Token, next: Token | undefined): boolean {
+    const isBareNoun = !!next && (isContent(next) || standsForNoun(next.wordClass));
+    return (!!next && introducesNoun(next.wordClass)) || (isBareNoun && wordClass !== 'particle');
 }
 
 /** False when a gap can't be part of the phrase. `isWhole` says that the phrase opens and closes the text. */
@@ -53,7 +50,7 @@ function weighGaps({ anchors, after }: Pattern, tokens: Token[], isWhole: boolea
             right,
             afterVerb,
             afterTensedVerb: afterVerb && isTensed,
-            governsNoun: endsPhrase && startsNoun(nextInClause(tokens, place)),
+            governsNoun: endsPhrase && governsNoun(right, nextInClause(tokens, place)),
             takesSecondObject: after.length > 0,
             isInLongPhrase: anchors.length > 2,
         };

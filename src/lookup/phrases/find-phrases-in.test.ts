@@ -43,6 +43,7 @@ beforeAll(async () => {
 test.each([
     ['an object inside', 'gave it up', 'give up'],
     ['a long object inside', 'picked her old friend up', 'pick up'],
+    ['an object, and more after', 'picked the parcel up last week', 'pick up'],
     ['an object before the rest', 'took this into account', 'take into account'],
     ['an auxiliary', 'was looking forward to', 'look forward to'],
     ['a form of "be"', 'are likely to', 'be likely to'],

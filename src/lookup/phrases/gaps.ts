@@ -1,5 +1,6 @@
 import type { Evidence } from '@/lookup/phrases/evidence';
 import { ELLIPSIS, isContent, type Token } from '@/lookup/phrases/tokens';
+import { differsInPerson, isPossessive, weighVariables } from '@/lookup/phrases/variable-words';
 import { introducesNoun, isParticleOrPreposition, standsForNoun } from '@/lookup/phrases/word-classes';
 
 // The grammar of what may stand between two fixed words of a phrase.
@@ -35,10 +36,7 @@ const PARTICIPLE = /..[^e]ed$/;
 const INDEFINITE_ARTICLE = /^an?$/;
 
 const PERSONAL_PRONOUNS = new Set(['me', 'you', 'him', 'it', 'us', 'them']);
-const PEOPLE = new Set(['sb', 'somebody', 'someone', 'me', 'you', 'him', 'her', 'us']);
-const THINGS = new Set(['sth', 'something', 'it', 'this', 'that']);
 
-const isPossessive = ({ text, wordClass }: Token): boolean => wordClass === 'possessive' || /'s$|s'$/.test(text);
 const isAdverb = ({ wordClass }: Token): boolean => wordClass === 'adverb';
 
 /** Whether the words may be one object, such as "it all" or "her old car", with any adverb or particle after it. */
@@ -110,62 +108,40 @@ function allowsInsertion(gap: Gap): boolean {
     return allowsObject(gap);
 }
 
-/** Whether the text's word does for the headword's article, possessive or reflexive. */
-export function fills(variable: Token, word: Token): boolean {
-    if (variable.wordClass === 'article') {
-        return word.wordClass === 'article' && (variable.text === 'the') === (word.text === 'the');
+/** Whether the words may stand for the headword's "sb", "sth" or ellipsis. */
+function fillsPlaceholder(gap: Gap, placeholder: Token): boolean {
+    const { words, left, right } = gap;
+    // In a frame such as "not only ... but also", the ellipsis stands for anything at all.
+    if (placeholder.text === ELLIPSIS && !isContent(left) && !isContent(right)) {
+        return true;
     }
-    return variable.wordClass === 'possessive' ? isPossessive(word) : word.wordClass === variable.wordClass;
-}
-
-/** Whether the headword speaks of another person or thing than the text: "my" for "her", or "sb" for "it". */
-export function differsInPerson(variable: Token, { text }: Token): boolean {
-    if (variable.wordClass === 'placeholder') {
-        return (PEOPLE.has(variable.text) && THINGS.has(text)) || (THINGS.has(variable.text) && PEOPLE.has(text));
-    }
-    const standsForAnyone = variable.text.endsWith("'s") || variable.text === 'oneself';
-    return variable.wordClass !== 'article' && !standsForAnyone && variable.text !== text;
+    // "has a chip on his shoulder" is neither "have sth on" nor "have sth on sb".
+    const expectsNoun = gap.takesSecondObject && !LIGHT_VERBS.has(left.text);
+    const isPrepositional = right.wordClass === 'twoWayParticle' && gap.governsNoun && !expectsNoun;
+    return !isPrepositional && (gap.afterVerb || !isContent(left) || !isContent(right)) && isObject(words);
 }
 
 /** Adds what the gap shows to the evidence, and says how well it follows the grammar. */
 export function weighGap(gap: Gap, evidence: Evidence): 'regular' | 'odd' | 'impossible' {
     const placeholder = gap.expected.find(({ wordClass }) => wordClass === 'placeholder');
-    let { words } = gap;
-    for (const variable of gap.expected.filter(({ wordClass }) => wordClass !== 'placeholder')) {
-        // After an object, the variable word is the last that fits: "give the man the slip".
-        const fitting = words.filter((word) => fills(variable, word));
-        const kept = fitting[placeholder ? fitting.length - 1 : 0];
-        if (!kept && variable.wordClass === 'reflexive') {
-            return 'impossible';
-        }
-        // "to mention Daisy's name" is not "to one's name".
-        if (kept && !placeholder && variable.wordClass === 'possessive' && kept !== words[0] && isContent(words[0])) {
-            return 'impossible';
-        }
-        evidence[kept ? 'variableKept' : 'variableLost']++;
-        evidence.otherPerson += Number(!!kept && differsInPerson(variable, kept));
-        words = words.filter((word) => word !== kept);
+    const words = weighVariables(gap.expected, gap.words, evidence);
+    if (!words) {
+        return 'impossible';
     }
     evidence.gapWord += words.length;
     if (words.length === 0) {
         evidence.objectLost += Number(!!placeholder);
         return 'regular';
     }
+    if (placeholder) {
+        evidence.objectFilled++;
+        evidence.otherPerson += Number(words.length === 1 && differsInPerson(placeholder, words[0]));
+        return fillsPlaceholder({ ...gap, words }, placeholder) ? 'regular' : 'odd';
+    }
     // "laid a foundation for" is about the foundation, and is no use of "lay for".
-    if (!placeholder && gap.right.wordClass === 'preposition' && INDEFINITE_ARTICLE.test(words[0].text)) {
+    if (gap.right.wordClass === 'preposition' && INDEFINITE_ARTICLE.test(words[0].text)) {
         return 'impossible';
     }
-    if (!placeholder) {
-        evidence.insertion++;
-        return allowsInsertion({ ...gap, words }) ? 'regular' : 'odd';
-    }
-    evidence.objectFilled++;
-    evidence.otherPerson += Number(words.length === 1 && differsInPerson(placeholder, words[0]));
-    // In a frame such as "not only ... but also", the ellipsis stands for anything at all.
-    const isInFrame = !isContent(gap.left) && !isContent(gap.right);
-    // "has a chip on his shoulder" is neither "have sth on" nor "have sth on sb".
-    const expectsNoun = gap.takesSecondObject && !LIGHT_VERBS.has(gap.left.text);
-    const isPrepositional = gap.right.wordClass === 'twoWayParticle' && gap.governsNoun && !expectsNoun;
-    const mayTakeObject = !isPrepositional && (gap.afterVerb || !isContent(gap.left) || !isContent(gap.right));
-    return (isInFrame && placeholder.text === ELLIPSIS) || (mayTakeObject && isObject(words)) ? 'regular' : 'odd';
+    evidence.insertion++;
+    return allowsInsertion({ ...gap, words }) ? 'regular' : 'odd';
 }
