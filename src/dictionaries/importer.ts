@@ -28,7 +28,8 @@ function unusedName(fileName: string, imports: Dictionary[]): string {
 }
 
 /** The file's first rows, with the given columns or else the likely ones. Null if it can't be read. */
-async function previewOf(file: PickedFile, { encoding, columns }: CsvChoices): Promise<ListPreview | null> {
+async function previewOf(file: PickedFile, choices?: CsvChoices): Promise<ListPreview | null> {
+    const { encoding = 'utf-8', columns } = choices ?? {};
     const outcome = await previewCsv(file, encoding);
     if (outcome.kind === 'failed') {
         return null;
@@ -70,7 +71,11 @@ export function createImporter(
         return job?.state === 'running' && job.cancelling;
     }
 
-    async function run({ file, failedId }: HeldFile, expectedFormat: ImportFormat, choices: CsvChoices): Promise<void> {
+    async function run(
+        { file, failedId }: HeldFile,
+        expectedFormat: ImportFormat,
+        choices?: CsvChoices,
+    ): Promise<void> {
         const imports = state.get().dictionaries.filter(({ id, status }) => id !== SAMPLE_ID && status === 'ready');
         const name = unusedName(file.name, imports);
         const limit = storage.folder.limits?.importedDictionaries ?? Infinity;
@@ -115,7 +120,7 @@ export function createImporter(
             if (state.get().job?.state === 'running') {
                 return release(file);
             }
-            await Promise.all([closePreview(), run({ file, failedId: null }, expectedFormat, { encoding: 'utf-8' })]);
+            await Promise.all([closePreview(), run({ file, failedId: null }, expectedFormat)]);
         },
         cancelImport() {
             const { job } = state.get();
