@@ -1,4 +1,12 @@
-import { bytesOf, reasonOf, summaryOf } from '@/i18n/dictionary-text';
+import {
+    bytesOf,
+    excerptOf,
+    ignoredColumnsOf,
+    reasonOf,
+    skippedRowsOf,
+    summaryOf,
+    timeLeftOf,
+} from '@/i18n/dictionary-text';
 import { en } from '@/i18n/en/messages';
 import { createTranslator } from '@/i18n/i18n';
 import { zh } from '@/i18n/zh/messages';
@@ -51,4 +59,34 @@ test("the user's own text is not taken for a template", () => {
     const { t } = createTranslator('en');
     const detail = '$t(app.name) {{reason}} <b>&$&';
     expect(reasonOf({ reason: 'unexpected', detail }, t)).toBe(`The import failed: ${detail}`);
+});
+
+test.each([
+    [null, 'Estimating…'],
+    [0, 'About 5 s'],
+    [41, 'About 45 s'],
+    [56, 'About 1 min'],
+    [400, 'About 7 min'],
+])('%p seconds left read "%s"', (secondsLeft, text) => {
+    expect(timeLeftOf({ secondsLeft }, createTranslator('en').t)).toBe(text);
+});
+
+test('a summary names its first skipped words and its ignored columns', () => {
+    const { t } = createTranslator('en');
+    expect(skippedRowsOf({ words: ['fig', 'pear'], count: 9, first: 4 }, t)).toBe('fig, pear…\nfirst at row 4');
+    expect(skippedRowsOf({ words: [], count: 9, first: 4 }, t)).toBe('first at row 4');
+    const columns = [
+        { number: 3, name: 'unit' },
+        { number: 4, name: '' },
+    ];
+    expect(ignoredColumnsOf(columns, t)).toBe('unit, column 4');
+});
+
+test.each([
+    [' a\r\n b ', 'a b'],
+    ['abcd', 'abc…'],
+    ['𠮷𠮷𠮷', '𠮷𠮷𠮷'],
+    ['𠮷𠮷𠮷𠮷', '𠮷𠮷𠮷…'],
+])('the cell %p starts "%s"', (cell, text) => {
+    expect(excerptOf(cell, 3)).toBe(text);
 });
