@@ -21,6 +21,13 @@ export default function PreviewRows({ rows, columns }: { rows: string[][]; colum
     const start = Math.max(0, Math.min(columns.fromRow - 1 - SHOWN_ABOVE, rows.length - SHOWN_ROWS));
     return (
         <View className="gap-1.5 p-3.5">
+            <View aria-hidden className="flex-row gap-2.5">
+                <View className="min-w-5" />
+                <Text className="min-w-0 flex-2 text-label text-ink-quiet">{t('job.preview.headings.word')}</Text>
+                <Text className="min-w-0 flex-3 text-label text-ink-quiet">
+                    {t('job.preview.headings.translation')}
+                </Text>
+            </View>
             {rows.slice(start, start + SHOWN_ROWS).map((cells, index) => {
                 const row = start + index + 1;
                 const isLeftOut = row < columns.fromRow;
@@ -36,7 +43,7 @@ export default function PreviewRows({ rows, columns }: { rows: string[][]; colum
                         aria-label={t(isLeftOut ? 'job.preview.rowLeftOut' : 'job.preview.row', { row, word, meaning })}
                         className="flex-row items-center gap-2.5"
                     >
-                        <Text className="min-w-4 text-caption text-ink-quiet">{row}</Text>
+                        <Text className="min-w-5 text-caption text-ink-quiet">{row}</Text>
                         <Text numberOfLines={1} className={`min-w-0 flex-2 text-body font-semibold ${look}`}>
                             {word}
                         </Text>

@@ -72,10 +72,11 @@ export const job = {
     untouched: 'Your other dictionaries are unchanged.',
     leave: 'Back to Dictionaries',
     preview: {
-        help: 'You can also say here how to read it. Nothing is imported until you confirm.',
+        help: 'Or choose below how to read it. Nothing is imported until you confirm.',
         encoding: 'Encoding',
         wrongEncoding: 'The text is garbled in this encoding. Choose another: Chinese Excel and WPS save GBK.',
         rows: 'Preview',
+        headings: { word: 'Word', translation: 'Meaning' },
         row: 'Row {{row}}: {{word}}, {{meaning}}',
         rowLeftOut: 'Row {{row}}, left out: {{word}}, {{meaning}}',
         firstRow: 'Start at row {{row}}',

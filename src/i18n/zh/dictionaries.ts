@@ -76,6 +76,7 @@ export const job: typeof en.job = {
         encoding: '文件编码',
         wrongEncoding: '按此编码读取会出现乱码，请换一种。中文版 Excel 和 WPS 保存的文件通常是 GBK。',
         rows: '预览',
+        headings: { word: '单词', translation: '释义' },
         row: '第 {{row}} 行：{{word}}，{{meaning}}',
         rowLeftOut: '第 {{row}} 行，不导入：{{word}}，{{meaning}}',
         firstRow: '从第 {{row}} 行开始',
