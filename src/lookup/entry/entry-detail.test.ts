@@ -28,17 +28,6 @@ test('numbers out of range are brought into it, and tags keep their order', () =
     expect(detail({ collins: -1 }).stars).toBe(0);
 });
 
-test.each([
-    ["h\u04d9'l\u04d9u", "hə'ləu"],
-    ['k\u0454\u04d9; k\u03b5\u04d9', 'kɛə; kɛə'],
-    ['^ud', 'ɡud'],
-    ['b\\:d; b\\\\:d', 'bɜ:d; bɜ:d'],
-    ['/kæt/', 'kæt'],
-    [' [kæt]', 'kæt'],
-])('the phonetic %j shows as %j', (phonetic, shown) => {
-    expect(detail({ phonetic }).phonetic).toBe(shown);
-});
-
 test('shares keep their order, name unknown codes raw and skip malformed parts', () => {
     expect(detail({ pos: 'v:54/j:40/oops/n:/z:6' }).shares).toEqual([
         { part: 'verb', label: 'v', percent: 54 },

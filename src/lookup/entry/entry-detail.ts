@@ -33,12 +33,12 @@ function parseShares(pos: string): PartShare[] {
 }
 
 /** The columns that an entry and its bases both show. */
-export type HeadColumns = Pick<Entry, 'phonetic' | 'collins' | 'oxford' | 'tag' | 'translation'>;
+export type HeadColumns = Pick<Entry, 'word' | 'phonetic' | 'collins' | 'oxford' | 'tag' | 'translation'>;
 
 /** The phonetic, marks and Chinese meaning of a row. */
 export function describeHead(row: HeadColumns): Omit<BaseForm, keyof Glossed | 'kinds' | 'placement'> {
     return {
-        phonetic: toIpa(row.phonetic ?? '') || null,
+        phonetic: toIpa(row.word, row.phonetic),
         stars: Math.min(Math.max(row.collins ?? 0, 0), MAX_STARS),
         oxford: (row.oxford ?? 0) > 0,
         tags: [...new Set(row.tag?.match(/\S+/g))],
