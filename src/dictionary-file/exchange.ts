@@ -25,6 +25,11 @@ export function kindsOf(codes: string): FormKind[] {
     return FORM_CODES.filter(([code]) => code !== LEMMA_CODE && codes.includes(code)).map(([, kind]) => kind);
 }
 
+/** The codes of these kinds of form, as one string. */
+export function codesOf(kinds: FormKind[]): string {
+    return FORM_CODES.flatMap(([code, kind]) => (kinds.includes(kind) ? code : [])).join('');
+}
+
 /** SQL for a table named `pair`, with a row for each part of the field that the expression gives. */
 export function pairsOf(exchange: string): string {
     return `json_each('[' || replace(json_quote(${exchange}), '/', '","') || ']') pair`;
@@ -41,14 +46,3 @@ export function isPairOf(codes: string): string {
 
 /** The codes whose value is a word. */
 export const WORD_CODES = FORM_CODES.map(([code]) => code).join('');
-
-/** The forms of a word. Malformed pairs, repeats and a lemma that is the word itself are left out. */
-export function parseForms(word: string, exchange: string | null): { kind: FormKind; word: string }[] {
-    const pairs = (exchange ?? '').split('/').map((pair) => pair.split(':').map((half) => half.trim()));
-    return FORM_CODES.flatMap(([code, kind]) => {
-        const words = pairs.filter((pair) => pair.length === 2 && pair[0] === code).map((pair) => pair[1]);
-        return [...new Set(words)]
-            .filter((form) => form !== '' && (kind !== 'lemma' || form.toLowerCase() !== word.toLowerCase()))
-            .map((form) => ({ kind, word: form }));
-    });
-}

@@ -1,4 +1,4 @@
-// A rough sound key: a word's consonants, with those that sound alike merged.
+// The phonetic key: a word's consonants, with those that sound alike merged.
 
 /** The first stands for any opening vowel. */
 export const PHONETIC_KEY_LETTERS = 'abdfghklmnprstw';
@@ -18,7 +18,7 @@ const RULES: [RegExp, string][] = [
 ];
 
 /**
- * The skeletons of strip keys: "fotograf" and "photograph" both give `ftgrf`. The rules run once over the
+ * The phonetic keys of strip keys: "fotograf" and "photograph" both give `ftgrf`. The rules run once over the
  * joined keys, which is several times quicker on Hermes than key by key. They are part of the file format.
  */
 export function phoneticKeysOf(keys: string[]): string[] {

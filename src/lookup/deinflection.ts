@@ -88,12 +88,3 @@ const CLITIC = /(?:n't|'(?:s|d|ll|re|ve|m))$/;
 export function withoutClitic(word: string): string {
     return word.replace(CLITIC, '');
 }
-
-/** Possessives that dictionaries write as "one's", and reflexives that they write as "oneself". */
-const POSSESSIVE = /\b(?:my|your|his|her|its|our|their)\b(?= )/;
-const REFLEXIVE = /\b(?:my|your|him|her|it|our|them)sel(?:f|ves)\b/;
-
-/** The phrase as dictionaries cite it: "make up my mind" gives "make up one's mind". */
-export function citationForm(phrase: string): string {
-    return phrase.replace(POSSESSIVE, "one's").replace(REFLEXIVE, 'oneself');
-}

@@ -53,7 +53,7 @@ export type BasePlacement = 'before' | 'after' | 'footnote';
 /** A word that the entry is a form of, with its own phonetic, marks and meaning. */
 export type BaseForm = Glossed &
     Pick<EntryDetail, 'phonetic' | 'stars' | 'oxford' | 'tags' | 'chinese'> & {
-        /** What the entry is of this base, in the order of the forms table. Never `lemma`; empty when unknown. */
+        /** What the entry is of this base, with `plural` first. Never `lemma`; empty when unknown. */
         kinds: FormKind[];
         placement: BasePlacement;
     };

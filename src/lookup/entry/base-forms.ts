@@ -1,4 +1,4 @@
-import { FORM_TYPE_CODE, kindsOf, LEMMA_CODE } from '@/dictionary-file/exchange';
+import { codesOf, FORM_TYPE_CODE, kindsOf, LEMMA_CODE } from '@/dictionary-file/exchange';
 import { RARE_RANK } from '@/dictionary-file/ranks';
 import { type BaseCandidate, slotsOf, WHOLE_SLOT } from '@/lookup/entry/base-candidates';
 import type { LinkedRow, Links, Slot } from '@/lookup/entry/links';
@@ -26,15 +26,17 @@ function gatherEvidence(word: string, candidates: BaseCandidate[], { pairs, rows
             const link = rows.find((other) => other.word === row.word && other.codes !== null);
             const own = candidates.filter((candidate) => sameWord(candidate.word, row.word));
             const regular = own.find(({ slot }) => slot !== null);
+            const named = own.filter(({ slot }) => slot === null);
+            // The most trusted claim that says anything decides what kind of form it is.
             const claims = [
-                kindsOf(link?.codes ?? ''),
-                link?.codes?.includes(LEMMA_CODE) ? kindsOf(formType) : [],
-                ...own.map(({ kinds }) => kinds),
-            ];
+                (link?.codes ?? '').replace(LEMMA_CODE, '') + codesOf(named.flatMap(({ kinds }) => kinds)),
+                link?.codes?.includes(LEMMA_CODE) ? formType : '',
+                codesOf(regular?.kinds ?? []),
+            ].map(kindsOf);
             return {
                 base: { ...row, kinds: claims.find((kinds) => kinds.length > 0) ?? [] },
                 isLinked: link !== undefined,
-                isNamed: own.some(({ slot }) => slot === null),
+                isNamed: named.length > 0,
                 isRegular: regular !== undefined,
                 slot: link?.place ?? regular?.slot ?? WHOLE_SLOT,
             };

@@ -1,6 +1,6 @@
-// The strings that one slip of the fingers separates from a given one.
+// The strings that one edit separates from a given one.
 
-export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 /** The text with one letter dropped, in every way. */
 export function dropsOf(text: string): string[] {
@@ -14,7 +14,7 @@ export function swapsOf(text: string): string[] {
 
 /** The text with one letter dropped, added or replaced, or two neighbours swapped. Never the text itself. */
 export function editsOf(text: string, letters = ALPHABET): string[] {
-    const slips = [...dropsOf(text), ...swapsOf(text).filter((swap) => swap !== text)];
+    const edits = [...dropsOf(text), ...swapsOf(text).filter((swap) => swap !== text)];
     for (let at = 0; at <= text.length; at++) {
         const head = text.slice(0, at);
         const tail = text.slice(at);
@@ -22,17 +22,17 @@ export function editsOf(text: string, letters = ALPHABET): string[] {
         for (const letter of letters) {
             // Adding the letter that follows gives the same string as adding it one place later.
             if (letter !== tail[0]) {
-                slips.push(head + letter + tail);
+                edits.push(head + letter + tail);
                 if (tail) {
-                    slips.push(head + letter + rest);
+                    edits.push(head + letter + rest);
                 }
             }
         }
     }
-    return slips;
+    return edits;
 }
 
-/** Whether `other` is among the slips of `text`. */
+/** Whether `other` is among the edits of `text`. */
 export function isOneEditFrom(text: string, other: string): boolean {
     let at = 0;
     while (at < text.length && text[at] === other[at]) {

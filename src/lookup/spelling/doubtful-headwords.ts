@@ -1,0 +1,37 @@
+import { RARE_RANK } from '@/dictionary-file/ranks';
+import { namedBases } from '@/lookup/entry/base-candidates';
+import { isFiller } from '@/lookup/filler';
+import type { Match } from '@/lookup/matches';
+import type { HitCandidates } from '@/lookup/spelling/hit-candidates';
+import { isCorrectable } from '@/lookup/spelling/miss-candidates';
+import { rankCorrections, rarityCost } from '@/lookup/spelling/rank-corrections';
+import { WEIGHTS } from '@/lookup/spelling/weights';
+
+// The data has misspellings such as "untill" as headwords, and others are rare names or abbreviations by chance.
+
+/** A first sense that is an abbreviation, has a field's label, or names a person or a place. */
+const SPECIALISED = /^\s*(?:abbr\.|\[|[^\n,;；]*(?:人名|地名|姓氏))/;
+
+/** Whether a headword may be a mistake. Affixes, phrases, dots and capitals are typed on purpose. */
+export function isDoubtful({ word, sw, marked, corpusRank, definition }: Match, typed: string): boolean {
+    const isEstablished =
+        Boolean(marked) || isFiller(sw) || (corpusRank !== null && corpusRank <= RARE_RANK && Boolean(definition));
+    const isTypedWithCapitals = typed === word && word !== sw;
+    return (
+        word.toLowerCase() === sw && /^[a-z]+$/.test(sw) && isCorrectable(sw) && !isEstablished && !isTypedWithCapitals
+    );
+}
+
+/** The corrections of a doubtful headword, best first; none unless the best is likelier than the headword itself. */
+export function correctHeadword(hit: Match, { candidates, rarity }: HitCandidates, weights = WEIGHTS): string[] {
+    const { always, noPhonetic, noDefinition, spokenForm, specialised } = weights.headword;
+    const ownCost =
+        rarityCost(rarity, weights) +
+        always +
+        (hit.phonetic ? 0 : noPhonetic) +
+        (hit.definition ? 0 : noDefinition) +
+        (hit.phonetic && namedBases(hit.translation ?? '').length > 0 ? spokenForm : 0) +
+        (SPECIALISED.test(hit.translation ?? '') ? specialised : 0);
+    const corrections = rankCorrections(hit.sw, candidates, weights);
+    return corrections[0]?.cost < ownCost ? corrections.map(({ word }) => word) : [];
+}

@@ -1,0 +1,65 @@
+// What corrections are ranked by. A cost is in tenths of a natural logarithm of odds: 7 more is half as likely.
+// scripts/fit/spelling.ts fits WEIGHTS to half of two lists of real misspellings.
+
+/** The cost of each way in which a typed word differs from the one that was meant. */
+const EDIT_COSTS = {
+    replaced: 64,
+    replacedVowel: 47,
+    replacedSoundAlike: 38,
+    replacedNeighbourKey: 45,
+    missing: 24,
+    missingVowel: 32,
+    missingDouble: 14,
+    extra: 45,
+    extraVowel: 45,
+    extraDouble: 20,
+    swapped: 32,
+    swappedVowels: 28,
+    swappedAcross: 58,
+    firstLetter: 16,
+};
+
+const WORD_COSTS = {
+    /** For each tenfold rise of the word's rarity. */
+    tenfoldRarity: 18,
+    /** A word outside the core, beyond what the rarest word in it costs. */
+    outsideCore: 20,
+    /** The typed letters with a space, hyphen or apostrophe: "in front" for "infront". It stands for the rarity too. */
+    sameLetters: 106,
+    capitalOrMark: 10,
+    /** An inflected form, whose rarity is only estimated from its base's. */
+    estimatedRarity: 8,
+    otherSound: 6,
+    /** The percentage of its edits that a word with the same sound pays, so that "fotograf" reaches "photograph". */
+    sameSoundPercent: 80,
+    /** In place of edits: the form that the typed word's base lists, as "taught" is for "teached". */
+    listedForm: 6,
+};
+
+/** What it costs to take a rare headword as meant, beyond its rarity. A cheaper correction is offered above it. */
+const HEADWORD_COSTS = {
+    always: -24,
+    noPhonetic: 25,
+    noDefinition: 17,
+    /** It has both a phonetic and a note such as "learn的过去式". */
+    spokenForm: -15,
+    /** Its first sense is a name, an abbreviation or a term of one field. */
+    specialised: -3,
+};
+
+/** Set by judgement: lists of misspellings have no answers of these kinds to fit them to. */
+export const UNFITTED_COSTS = {
+    /** In place of edits: the typed word without its regular ending. */
+    inflection: 90,
+    /** In place of edits: the typed word without a prefix or a suffix, and without two. */
+    affix: 105,
+    twoAffixes: 135,
+    /** Two words run together, beyond the rarity of both. */
+    missingSpace: 45,
+};
+
+export const WEIGHTS = { edits: EDIT_COSTS, words: WORD_COSTS, headword: HEADWORD_COSTS };
+
+export type EditCosts = typeof EDIT_COSTS;
+
+export type Weights = typeof WEIGHTS;
