@@ -1,7 +1,6 @@
 import { glossOf } from '@/lookup/entry/senses';
 import { USAGE_NOTE } from '@/lookup/offensive';
 import type { Glossed } from '@/models/glossed';
-import type { SqlDatabase } from '@/models/sql';
 
 // What the statements share. Every fragment names the `stardict` row `entry`.
 
@@ -23,13 +22,4 @@ export function toList(rows: MeaningRow[]): Glossed[] {
     return [...new Map(rows.map((row) => [row.word, row.meaning]))]
         .slice(0, MAX_ROWS)
         .map(([word, meaning]) => ({ word, gloss: glossOf(meaning) }));
-}
-
-const MEANINGS = `
-    SELECT entry.word, ${MEANING} AS meaning
-    FROM json_each(?) wanted CROSS JOIN stardict entry ON ${isHeadword('wanted.value')} ORDER BY wanted.key`;
-
-/** These headwords as a list, in the same order. */
-export async function listOf(db: SqlDatabase, words: string[]): Promise<Glossed[]> {
-    return words.length > 0 ? toList(await db.all<MeaningRow>(MEANINGS, [JSON.stringify(words)])) : [];
 }
