@@ -40,7 +40,8 @@ const JOINT_PARTS = new Map<string, PartOfSpeech>([
 
 const CODE = `(?:${[...PARTS.keys()].join('|')})`;
 /** "n.", "v. t." or "vt.& vi.". */
-const DOTTED_LABEL = new RegExp(`^${CODE}\\.(?:[ ,&/]*(?:${CODE}|t|i)\\.)*`);
+const LABEL = `${CODE}\\.(?:[ ,&/]*(?:${CODE}|t|i)\\.)*`;
+const DOTTED_LABEL = new RegExp(`^${LABEL}`);
 /** WordNet's labels come without a dot too. */
 const BARE_LABEL = /^[nvasr](?= )/;
 /** ECDICT's marks for "part of speech unknown". */
@@ -52,18 +53,26 @@ const LITERAL_BREAK = new RegExp(
     'g',
 );
 const HARD_WRAP = /\r?\n {3,}/g;
+/** Word lists put several parts of speech on one line: "vi.走;n.散步". A label inside a note starts nothing. */
+const INLINE_LABEL = new RegExp(
+    String.raw`([\u3400-\u9fff](?:…+|\.{3}|[)）\]](?= *[;；,，]))?)[;；,，、。 ]*` +
+        String.raw`(?=${LABEL} *[\u3400-\u9fff(（[<….])(?![^(（\n]*[)）])`,
+    'g',
+);
 
-function linesOf(text: string): string[] {
+/** The lines of a stored definition, tidied, with one part of speech on each. */
+export function linesOf(text: string): string[] {
     return text
         .replace(LITERAL_BREAK, '\n')
         .replace(HARD_WRAP, ' ')
+        .replace(INLINE_LABEL, '$1\n')
         .split(/[\r\n]+/)
         .map((line) => line.replace(/\s+/g, ' ').trim().replace(EMPTY_LABEL, ''))
         .filter((line) => line !== '');
 }
 
 /** A label of two different parts ("n. & adj.") stays in the text, since a sense has one part. */
-function toSense(line: string, label = DOTTED_LABEL.exec(line)?.[0] ?? ''): Sense {
+export function toSense(line: string, label = DOTTED_LABEL.exec(line)?.[0] ?? ''): Sense {
     const code = label.replace(/[^a-z]/g, '');
     const rest = line.slice(label.length).trim();
     const part = (/^[^&,]/.test(rest) && (PARTS.get(code) ?? JOINT_PARTS.get(code))) || null;
@@ -92,7 +101,11 @@ export function englishSenses(definition: string | null, chinese: Sense[]): Sens
 export function glossOf(meaning: string | null): string {
     const lines = linesOf(meaning ?? '');
     const general = lines.filter((line) => !FIELD.test(line));
-    const gloss = (general.length > 0 ? general : lines).join('; ');
+    return shorten((general.length > 0 ? general : lines).join('; '));
+}
+
+/** The text, cut to the length of a gloss. */
+export function shorten(gloss: string): string {
     if (gloss.length <= GLOSS_CHARACTERS) {
         return gloss;
     }
