@@ -15,12 +15,12 @@ export const WORD_WEIGHTS = {
     placeholder: -1.7,
     possessive: 0.32,
     /** A verb with a particle, a preposition or an article after it. */
-    verbFirst: 0.16,
+    verbFirst: 0.15,
     articleFirst: -0.13,
-    prepositionFirst: 0.34,
+    prepositionFirst: 0.33,
     prepositionLast: 0.37,
     onlyContentWords: -0.5,
-    noContentWord: -0.18,
+    noContentWord: -0.19,
 };
 
 export const EVERYDAY_WEIGHTS = {
@@ -35,13 +35,13 @@ export const EVERYDAY_WEIGHTS = {
     generalSenses: -0.12,
     /** It is a whole gloss in CC-CEDICT; how many times; and how many times it stands anywhere in one. */
     isGloss: 0.69,
-    asGloss: 0.35,
+    asGloss: 0.36,
     inGlosses: 0.18,
     /** ECDICT's English definitions use it, and how many times. */
     isInDefinitions: 0.92,
     inDefinitions: -0.05,
     /** How many headwords differ from it only by placeholders, and how many start with it. */
-    variants: 0.09,
+    variants: 0.1,
     longerPhrases: -0.07,
 };
 

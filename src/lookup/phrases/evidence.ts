@@ -3,7 +3,7 @@
 /** In log-odds for each count. `npm run fit:phrases` fits them. */
 export const MATCH_WEIGHTS = {
     /** A fixed word of the headword that the text has. */
-    fixedWord: 2.39,
+    fixedWord: 2.38,
     /** The phrase opens the text, or closes it. */
     atEdge: 1.23,
     /** The first word is inflected, so a base form beats a headword such as "worked out". */
