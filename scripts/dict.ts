@@ -1,6 +1,7 @@
 import { CommandError } from './dict/command-error';
 import { readImportArguments } from './dict/import-arguments';
 import { userPath } from './node/files';
+import { warmUpWorker } from './node/sqlite-worker';
 
 // The dict command: the app's own import and lookup, on a computer.
 
@@ -39,6 +40,7 @@ async function main(args: string[]): Promise<void> {
         if (files.length !== 2) {
             throw new CommandError(USAGE);
         }
+        warmUpWorker();
         await loadImport().importCommand(userPath(files[0]), userPath(files[1]), choices, json);
     } else if ((command === 'lookup' || command === 'suggest') && path !== undefined) {
         await loadQuery().queryCommand(command, userPath(path), rest, json);

@@ -11,8 +11,7 @@ export function decodeEscapes(text: string): string {
         return text.replace(/\\[nr\\]/g, (escape) => ESCAPES[escape]);
     }
     // With no escaped backslash the two can't overlap, and Hermes is much quicker without a callback.
-    const lines = text.split('\\n').join('\n');
-    return lines.includes('\\r') ? lines.split('\\r').join('\r') : lines;
+    return text.replaceAll('\\n', '\n').replaceAll('\\r', '\r');
 }
 
 const GROUPED = /^([1-9]\d{0,2}(?:([,. '])\d{3})(?:\2\d{3})*)(?:[.,]0+)?$/;

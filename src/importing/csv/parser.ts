@@ -166,8 +166,7 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
             }
             const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
             endedOnCr = text[text.length - 1] === '\r';
-            const unified = fresh.includes('\r') ? fresh.split('\r\n').join('\n').split('\r').join('\n') : fresh;
-            takeLines(partialLine + unified);
+            takeLines(partialLine + fresh.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
             checkSize(rowText + partialLine);
         },
         end() {

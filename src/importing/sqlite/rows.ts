@@ -91,12 +91,20 @@ async function mendRows(db: SqlDatabase, rows: DoubtfulRow[], tally: Tally): Pro
 export async function mendEntries(db: SqlDatabase, tracker: Tracker, tally: Tally): Promise<number> {
     const [{ total }] = await db.all<{ total: number }>('SELECT count(*) AS total FROM stardict');
     const decoder = createDecoder('utf-8', { reason: 'databaseNotUtf8' });
+    let unchecked: Uint8Array = new Uint8Array(0);
     let seen = 0;
     let removed = 0;
     tracker.step({ stage: 'keying', rows: 0, fraction: 0 });
     await forEachPage(db, PAGING, async ({ after, last, rows }) => {
-        const [page] = await db.all<PageContent>(READ_PAGE, [after, last]);
-        decoder.push(page.bytes);
+        // The last page's text is checked while SQLite reads this one, which must end whatever the verdict.
+        const reading = db.all<PageContent>(READ_PAGE, [after, last]);
+        try {
+            decoder.push(unchecked);
+        } finally {
+            await reading;
+        }
+        const [page] = await reading;
+        unchecked = page.bytes;
         if (page.hasBlob) {
             await db.run(MEND_BLOBS, [after, last]);
         }
@@ -104,5 +112,6 @@ export async function mendEntries(db: SqlDatabase, tracker: Tracker, tally: Tall
         seen += rows;
         tracker.step({ rows: seen, fraction: seen / total });
     });
+    decoder.push(unchecked);
     return total - removed;
 }
