@@ -31,8 +31,17 @@ describe.each(['csv', 'sqlite'])('when %s is expected', (expectedFormat) => {
         ['rar', 'archive', latin1('Rar!\x1a\x07')],
         ['gz', 'archive', gzipSync(CSV)],
         ['xls', 'spreadsheet', latin1('\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1')],
+        ['pdf', 'document', latin1('%PDF-1.7\n%\xe2\xe3')],
+        ['docx', 'document', zipSync({ 'word/document.xml': CSV })],
+        ['png', 'picture', latin1('\x89PNG\r\n')],
+        ['jpg', 'picture', latin1('\xff\xd8\xff\xe0')],
+        ['heif', 'picture', latin1('\0\0\0\x18ftypheic')],
+        [undefined, 'webPage', '\ufeff\n\n\n<!DOCTYPE html>\n<html><td>word,translation</td>'],
+        [undefined, 'webPage', '<html lang="zh">'],
+        [undefined, 'webPage', 'From: <Saved by Blink>\r\n'],
+        [undefined, 'lfsPointer', 'version https://git-lfs.github.com/spec/v1\noid sha256:00\nsize 9\n'],
         ['mdx', 'otherDictionary', Buffer.concat([Buffer.from([0, 0, 2, 10]), Buffer.from('<Dictionary ', 'utf16le')])],
-    ])('a %s file is refused by name', async (type, reason, content) => {
+    ])('a %s file is refused as %s', async (type, reason, content) => {
         expect(await importResult(content, () => ({ expectedFormat }))).toEqual({
             failure: { reason, type },
             files: [],
@@ -40,13 +49,30 @@ describe.each(['csv', 'sqlite'])('when %s is expected', (expectedFormat) => {
     });
 });
 
-test.each(['', 'some notes'])('under the sqlite expectedFormat, %j is no compatible file', async (content) => {
+test.each(['', 'some notes'])('when a database is expected, %j is no compatible file', async (content) => {
     expect((await importResult(content, () => ({ expectedFormat: 'sqlite' }))).failure).toEqual({
         reason: 'incompatible',
     });
 });
 
-describe('room', () => {
+test('an old Word file is told from an old Excel file by its name', async () => {
+    const { failure } = await importResult(latin1('\xd0\xcf\x11\xe0'), ({ file }) => ({
+        file: { ...file, name: '生词.DOC' },
+    }));
+    expect(failure).toEqual({ reason: 'document', type: 'doc' });
+});
+
+test.each(['BMW', 'GIF', '<b>bold</b>', 'version'])('a list that starts with %j is still a list', async (word) => {
+    expect((await importResult(`${word},词\nword,translation\n`)).entries).toBe(1);
+});
+
+test('the picked file is left to the caller', async () => {
+    const release = jest.fn();
+    expect((await importResult(CSV, ({ file }) => ({ file: { ...file, release } }))).entries).toBe(3);
+    expect(release).not.toHaveBeenCalled();
+});
+
+describe('free space', () => {
     const csv = numberedCsv(20_000);
     const needed = Buffer.byteLength(csv) * 3;
 

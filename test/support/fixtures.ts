@@ -1,3 +1,4 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import Database from 'better-sqlite3';
 
 // The contents of files to import.
@@ -18,3 +19,9 @@ export function databaseOf(sql) {
     db.close();
     return bytes;
 }
+
+/** The text in GBK, as Chinese Excel saves it. */
+export const gbkOf = (text) => Buffer.from(createMultibyteEncoder('gbk')(text));
+
+/** The text in little-endian UTF-16 with a BOM, as Excel saves "Unicode Text". */
+export const utf16Of = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');

@@ -1,3 +1,6 @@
+import * as fc from 'fast-check';
+
+import { stripKey } from '@/dictionary-file/keys';
 import { INSERT_ROWS } from '@/importing/csv/insert';
 
 import { importResult, withReads } from '../../../test/support/dictionary';
@@ -57,6 +60,34 @@ test('every column is stored, and escapes are decoded in each text one', async (
             exchange: 's:x\\',
         },
     ]);
+});
+
+test('any table is stored as it was written, whichever form its rows cross in', async () => {
+    const text = fc.string({
+        unit: fc.constantFrom('a', '词', ',', '"', '"",', ':', '\\', '\t', ' ', '😀'),
+        maxLength: 5,
+    });
+    const sometimes = (value) => fc.option(value, { freq: 2, nil: '' });
+    const rank = fc.constantFrom('', 0, 0, 7);
+    const row = fc.record({
+        word: fc.string({ unit: fc.constantFrom('a', 'B', '1', ' ', '-', '=', '"', 'é', '词'), maxLength: 4 }),
+        translation: text,
+        phonetic: sometimes(text),
+        tag: fc.constantFrom('', '', '', 'gk'),
+        bnc: rank,
+        frq: rank,
+    });
+    const rows = fc
+        .sample(row, { seed: 20270106, numRuns: 3000 })
+        .map((fields, at) => ({ ...fields, word: `${fields.word}${at}x`.trim() }));
+    const unique = [...new Map(rows.map((fields) => [fields.word, fields])).values()];
+    const quoted = (cell) => (/[",]/.test(cell) ? `"${cell.replaceAll('"', '""')}"` : cell);
+    const lines = unique.map((fields) =>
+        Object.values(fields).map((cell) => quoted(String(cell).replaceAll('\\', '\\\\'))),
+    );
+    const filled = (fields) => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== ''));
+    const stored = await importResult([Object.keys(unique[0]), ...lines].join('\n'));
+    expect(stored.rows).toEqual(unique.map((fields) => filled({ ...fields, sw: stripKey(fields.word) })));
 });
 
 test('skipped rows are counted by reason, each with its first row as a spreadsheet numbers it, and its words', async () => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { openSqlite } from '../../../scripts/node/sqlite';
 import { importContent, importResult } from '../../../test/support/dictionary';
 import { databaseOf, numberedCsv } from '../../../test/support/fixtures';
 
@@ -120,6 +121,60 @@ test.each(['(word, translation)', '(word TEXT, translation TEXT)'])(
         ]);
     },
 );
+
+describe.each([
+    ['an index', 'word TEXT', 'CREATE INDEX by_word ON stardict (word COLLATE NOCASE)'],
+    ['a unique constraint', 'word TEXT COLLATE NOCASE UNIQUE', ''],
+])('with %s that is stale', (_, word, index) => {
+    const sound = databaseOf(`CREATE TABLE stardict (${word}, translation TEXT); ${index};
+        INSERT INTO stardict VALUES ('fig', '无花果'), ('lime', '青柠'), ('pear', '梨')`);
+    /** The table's page comes before the index's, so this changes only the table. */
+    const renamed = (to) => Buffer.from(sound).fill(to, sound.indexOf('lime'), sound.indexOf('lime') + 4);
+
+    test('every word is found', async () => {
+        const db = openSqlite((await importContent(renamed('yuzu'))).path);
+        expect(await db.all(`SELECT translation FROM stardict WHERE word = 'yuzu' COLLATE NOCASE`)).toEqual([
+            { translation: '青柠' },
+        ]);
+        expect(await db.all('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+    });
+
+    test('a repeat that it hid is merged', async () => {
+        expect(await importResult(renamed('pear'))).toMatchObject({ entries: 2, merged: 1 });
+    });
+});
+
+const MANY_ROWS = `WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 6000)
+    INSERT INTO stardict (word, translation) SELECT 'word' || i, '词' FROM n`;
+
+test.each([
+    ['translation', 10, 'c0e6'],
+    ['translation', 6003, 'b0a1'],
+    ['word', 5500, '61e9'],
+    ['definition', 6003, 'e6a2'],
+])('bytes that are not UTF-8 are found in the %s of row %i', async (column, row, hex) => {
+    const database = tableOf(
+        '(word TEXT, translation TEXT, definition TEXT)',
+        `${MANY_ROWS}; UPDATE stardict SET ${column} = CAST(x'${hex}' AS TEXT) WHERE rowid = ${row}`,
+    );
+    expect(await importResult(database)).toEqual({ failure: { reason: 'databaseNotUtf8' }, files: [] });
+});
+
+test('rows too long to share a page are all kept', async () => {
+    const { rows } = await importResult(
+        tableOf(
+            '(word TEXT, translation TEXT)',
+            `UPDATE stardict SET translation = translation || hex(zeroblob(300000))`,
+        ),
+    );
+    expect(rows.map(({ sw, translation }) => [sw, translation.length > 600_000])).toEqual(
+        ROWS.map(({ sw }) => [sw, true]),
+    );
+});
+
+test('the summary names the columns that are not used', async () => {
+    expect((await importResult(UPSTREAM)).ignoredColumns).toEqual([{ number: 6, name: 'detail' }]);
+});
 
 test('a converted dictionary imports again unchanged, over several pages', async () => {
     const converted = readFileSync((await importContent(numberedCsv(11_000))).path);

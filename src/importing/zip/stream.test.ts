@@ -42,9 +42,19 @@ test.each([
     ['with zip64 sizes', withZip64Size(CSV.length)],
     ['with a comment', Buffer.concat([changed(ZIP, ZIP.length - 2, 4), NOTE])],
     ['made on a Mac', zipSync({ 词典: { 生词: CSV, '.DS_Store': NOTE }, __MACOSX: { '._生词': NOTE } })],
+    ['with a text list and a readme', zipSync({ 'README.txt': Buffer.concat([CSV, CSV]), 'list.txt': CSV })],
     ['with a readme', zipSync({ 'README.txt': NOTE, LICENSE: NOTE, 'words.CSV': CSV })],
 ])('a zip %s imports whole', async (_, zip) => {
     expect(await importResult(zip)).toMatchObject({ format: 'csv', entries: 9000, skipped: [] });
+});
+
+test('of several dictionaries the largest is imported, and named', async () => {
+    const zip = zipSync({
+        'main/mini.csv': strToU8(numberedCsv(2)),
+        'main/词表.csv': CSV,
+        'main/lemmas.txt': Buffer.concat([CSV, CSV]),
+    });
+    expect(await importResult(zip)).toMatchObject({ entries: 9000, zipMember: 'main/词表.csv' });
 });
 
 test('a zipped database imports, with progress in unpacked bytes', async () => {
@@ -55,13 +65,15 @@ test('a zipped database imports, with progress in unpacked bytes', async () => {
     const { format, rows } = await importResult(zipSync({ 'stardict.db': database }), () => ({ onProgress }));
     expect({ format, rows }).toEqual({ format: 'sqlite', rows: [{ word: 'pear', sw: 'pear', translation: '梨' }] });
     expect(onProgress).toHaveBeenLastCalledWith(
-        expect.objectContaining({ bytes: database.length, totalBytes: database.length }),
+        expect.objectContaining({ bytes: database.length, totalBytes: database.length, zipped: true }),
     );
 });
 
 const STORED = zipSync({ 'words.csv': [CSV, { level: 0 }] });
 
 test.each([
+    ['no dictionary', zipSync({ 'a.py': NOTE, 'README.md': NOTE }), { reason: 'zipContents' }],
+    ["a database's live -wal", zipSync({ 'a.db': CSV, 'a.db-wal': NOTE }), { reason: 'liveWal' }],
     ['nothing', zipSync({}), { reason: 'zipContents' }],
     ['another zip', zipSync({ 'a.zip': ZIP }), { reason: 'zipContents' }],
     ['a workbook', zipSync({ 'xl/workbook.xml': NOTE }), { reason: 'spreadsheet', type: 'xlsx' }],
