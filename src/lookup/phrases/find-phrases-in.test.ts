@@ -24,7 +24,7 @@ const PHRASES = `give up; give sb up; give up doing; pick up; pick sb up; pick s
     enjoy oneself; do one's best; do your best; do good; provide sb with sth; so...that; not only ... but also;
     prefer A to B; decide to do sth; bite off more than one can chew; cannot help; in sb's shoes; back up; a lot;
     attach importance to; credit card; read in; book in; high school; in time; he is; to go; have sth on; lay for;
-    one day; take up; take up the running; to one's name; at it; the weather; fuck off`
+    one day; take up; take up the running; to one's name; at it; the weather; fuck off; pick me up`
     .split(/;\s+/)
     .map((word) => ({ word, translation: '短语' }));
 
@@ -108,6 +108,13 @@ test('other notations and mere pieces of a phrase are left out', async () => {
     expect(await found('picked him up')).toEqual(['pick up', 'pick sb up']);
     expect(await found('picked it up')).toEqual(['pick up', 'pick sth up']);
     expect(await found('pay attention to sth')).toEqual(['pay attention to', 'pay attention']);
+});
+
+test('a headword leads to its plainer form, but not to its pieces or other notations', async () => {
+    expect(await found('pick me up')).toEqual(['pick up', 'pick sb up']);
+    expect(await found('looking forward to')).toEqual(['look forward to']);
+    expect(await found('look forward to')).toEqual([]);
+    expect(await found('Take care of')).toEqual([]);
 });
 
 test('each phrase of a text is found, with its gloss', async () => {

@@ -4,8 +4,9 @@ import { align, type Alignment } from '@/lookup/phrases/alignment';
 import { findCandidates } from '@/lookup/phrases/candidates';
 import { MATCH_WEIGHTS } from '@/lookup/phrases/evidence';
 import { isOutdone, type Scored } from '@/lookup/phrases/rivals';
-import { tokenise } from '@/lookup/phrases/tokens';
+import { type Token, tokenise } from '@/lookup/phrases/tokens';
 import { weigh } from '@/lookup/phrases/weigh';
+import { standsForNoun } from '@/lookup/phrases/word-classes';
 import { toList } from '@/lookup/rows';
 import type { Glossed } from '@/models/glossed';
 import type { LookupSources } from '@/models/lookup';
@@ -14,16 +15,26 @@ import type { LookupSources } from '@/models/lookup';
 
 const MAX_PHRASES = 3;
 
-/** Every way in which the text may be a use of a phrase. A text that is a headword is not found in itself. */
+/** Whether the whole text is the phrase inflected or with a pronoun inside, as "pick me up" is "pick up". */
+function isPlainerForm({ evidence, places }: Alignment, tokens: Token[]): boolean {
+    const inside = tokens.filter((token, place) => !places.includes(place) && standsForNoun(token.wordClass));
+    const isChanged = evidence.inflectedHead + evidence.inflectedOther + inside.length > 0;
+    const lacksWord = evidence.variableLost + evidence.objectLost > 0;
+    return evidence.atEdge === 2 && evidence.gapWord === inside.length && isChanged && !lacksWord;
+}
+
+/** Every way in which the text may be a use of a phrase. For a text that is a headword, only its plainer forms. */
 export async function alignPhrases(sources: LookupSources, text: string): Promise<Alignment[]> {
     const tokens = tokenise(text);
     if (tokens.length < 2) {
         return [];
     }
     const query = normalise(text);
-    return (await findCandidates(sources, tokens)).flatMap((candidate) =>
-        normalise(candidate.word) === query ? [] : (align(candidate, tokens) ?? []),
-    );
+    const candidates = await findCandidates(sources, tokens);
+    const others = candidates.filter(({ word }) => normalise(word) !== query);
+    const alignments = others.flatMap((candidate) => align(candidate, tokens) ?? []);
+    const isHeadword = others.length < candidates.length;
+    return isHeadword ? alignments.filter((alignment) => isPlainerForm(alignment, tokens)) : alignments;
 }
 
 /** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
