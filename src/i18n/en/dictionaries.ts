@@ -14,7 +14,7 @@ export const dictionaries = {
     upgrade: {
         waiting: 'Waiting to be updated',
         running: 'Updating for this version of the app',
-        failed: "Couldn't be updated. Nothing is lost, and the next launch tries again.",
+        failed: "Couldn't be updated, perhaps for lack of storage. Nothing is lost, and the next launch tries again.",
         diskFull: 'Not enough storage to update it. Nothing is lost: free some space, then try again.',
         damaged: "Couldn't be updated, because its file is damaged. Delete it, then import it again.",
         needsNewerApp: 'Made by a newer version of the app. Update the app to use it.',

@@ -16,7 +16,7 @@ export const dictionaries: typeof en.dictionaries = {
     upgrade: {
         waiting: '等待升级',
         running: '正在升级，以适配新版应用',
-        failed: '升级失败。数据没有丢失，下次启动时会自动重试。',
+        failed: '升级失败，可能是存储空间不足。数据没有丢失，下次启动时会自动重试。',
         diskFull: '存储空间不足，无法升级。数据没有丢失，请清理空间后重试。',
         damaged: '文件已损坏，无法升级。请删除后重新导入。',
         needsNewerApp: '这部词典来自更新版本的应用，请更新应用后使用。',
