@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 
 import * as dictionaries from '@/models/dictionary';
 
@@ -11,6 +13,7 @@ import {
     installDictionary,
     launch,
     openDictionaries,
+    openEntry,
     press,
     search,
     settle,
@@ -20,6 +23,8 @@ import {
     visit,
     wordsOf,
 } from '../support/app';
+import { phone } from '../support/phone';
+import { RELEASED_DEVICE } from '../support/released-device';
 
 // What shows when there is no exact hit: guesses, the other dictionaries, and the way to the full one.
 
@@ -144,5 +149,35 @@ describe('the other dictionaries', () => {
         goBack();
         expect(screen.getByText('No matching word')).toBeOnTheScreen();
         expect(wordsOf('other-dictionary-row')).toEqual([]);
+    });
+});
+
+describe('when an upgrade ends', () => {
+    async function launchUpgrading() {
+        cpSync(RELEASED_DEVICE.root, join(phone.root, 'Documents'), { recursive: true });
+        RELEASED_DEVICE.items.forEach((value, key) => phone.items.set(key, value));
+        phone.items.set('v1/uiLanguage', 'en');
+        const upgrade = holdSql((sql) => /CREATE TABLE dict_/.test(sql));
+        await launch();
+        await upgrade.reached;
+        return upgrade;
+    }
+
+    test("the sample's miss gives way to the upgraded dictionary's word", async () => {
+        const upgrade = await launchUpgrading();
+        search('weave');
+        await screen.findByText(ADVICE);
+        upgrade.release();
+        expect((await screen.findAllByTestId('suggestion'))[0]).toHaveTextContent(/^weave/);
+        expect(screen.queryByText(ADVICE)).not.toBeOnTheScreen();
+    });
+
+    test('an entry that is being read stays, and says that it is from the sample', async () => {
+        const upgrade = await launchUpgrading();
+        await openEntry('hello');
+        expect(screen.queryByText('In Built-in sample')).not.toBeOnTheScreen();
+        upgrade.release();
+        await screen.findByText('In Built-in sample');
+        await expectEntry('hello');
     });
 });

@@ -242,12 +242,25 @@ describe('Chinese input', () => {
         expect(wordsOf('recent-chip')).toEqual([]);
     });
 
+    test('with many meanings shows the first of each pronunciation, and all on request', async () => {
+        const meanings = (name) => Array.from({ length: 12 }, (_, place) => `${name} meaning ${place}`);
+        const terms = ['xíng', 'háng'].map((pinyin) => ({ word: '行', pinyin, meanings: meanings(pinyin) }));
+        const answer = { kind: 'chinese', query: '行', guesses: [], rows: [], terms };
+        jest.spyOn(typing, 'answerWhileTyping').mockResolvedValue(answer);
+        await launch();
+        type('行');
+        await screen.findByText(/^háng meaning 0;/);
+        expect(screen.queryByText(/meaning 11/)).not.toBeOnTheScreen();
+        await press('Show all meanings');
+        expect(screen.getAllByText(/meaning 11$/).length).toBe(2);
+    });
+
     test('marks the matching sense, and brings it to the start of its line', async () => {
         await launch();
         await installDictionary('apples.csv', APPLES);
         search('苹果');
         expect(await screen.findByTestId('matching-sense')).toHaveTextContent('苹果');
-        expect(screen.getByTestId('result-row')).toHaveTextContent(/^applen\. (… )?苹果,/);
+        expect(screen.getByTestId('result-row')).toHaveTextContent(/^applen\. …苹果,/);
     });
 });
 

@@ -13,6 +13,7 @@ import {
     startImport,
     text,
 } from './app';
+import { tourPreview } from './preview-tour';
 import { NOTE, RATE_LIMITED_WORD } from './site';
 import { numberedCsv } from '../support/fixtures';
 
@@ -45,15 +46,31 @@ export async function tour(page, messages, inspect) {
     await search(page, 'long time');
     await stop('similar words', shown(page, 'result-row'));
     await search(page, 'abandn');
-    await stop('no match', shown(page, 'guess-chip'));
+    await stop('guesses', text(page, result.none));
+    await search(page, 'qzxqzx');
+    await stop('no match', page.getByRole('heading', { name: result.none }));
+    await shown(page, 'query-input').fill('tommorow');
+    await stop('guesses while typing', shown(page, 'guess-row'));
+    await shown(page, 'query-input').fill('长');
+    await stop('Chinese input', shown(page, 'chinese-term'));
+    for (const [name, word, landmark] of [
+        ['entry with a base', 'encountered', shown(page, 'base-card')],
+        ['entry with phrases and a footnote', 'number', shown(page, 'phrase-row')],
+        ['entry with a form that is no link', 'put', shown(page, 'phrase-row')],
+    ]) {
+        await openEntry(page, word);
+        await stop(name, landmark);
+        await back();
+    }
 
     await openDictionaries(page);
     await stop('dictionaries', text(page, dictionaries.guideMore));
+    await tourPreview(page, messages, stop);
     await startImport(page, 'broken.csv', 'word,translation\n"open,未完', dictionaries.import.csv);
     await stop('failed import', text(page, job.failed));
     await button(page, job.leave).click();
     const resume = await holdReading(page, 200_000);
-    const content = `${numberedCsv(12_000)},无词\n${LONG_WORD},n. 尘肺病\n`;
+    const content = `${numberedCsv(12_000).replace('translation', 'translation,definition')},无词\n${LONG_WORD},n. 尘肺病,a disease from dust\n`;
     await startImport(page, LONG_NAME, content, dictionaries.import.csv);
     await stop('running import', text(page, job.rows));
     await back();
@@ -66,8 +83,16 @@ export async function tour(page, messages, inspect) {
     await stop('long suggestion', shown(page, 'suggestion'));
     await openEntry(page, LONG_WORD);
     await stop('long headword', button(page, note.ask));
+    await shown(page, 'english-sense').getByText('dust', { exact: true }).click();
+    await stop('matches', page.getByRole('heading', { name: result.title }));
+    await back();
     await back();
     await stop('long chip', shown(page, 'recent-chip'));
+    await search(page, 'hello');
+    await stop("another dictionary's hit", shown(page, 'other-dictionary-row'));
+    await shown(page, 'other-dictionary-row').click();
+    await stop("another dictionary's entry", button(page, note.ask));
+    await back();
     await search(page, '???');
     await stop('no letters', text(page, result.invalid));
 

@@ -56,12 +56,12 @@ function SimilarWords({ answer, others, onAccept, onOpen, onOpenDictionaries }: 
     );
 }
 
-function EnglishWords({ answer: { terms, rows, guesses }, onAccept, onOpen }: Props<'chinese'>): ReactNode {
+function EnglishWords({ answer: { query, terms, rows, guesses }, onAccept, onOpen }: Props<'chinese'>): ReactNode {
     const { t } = useTranslation();
     useAnnouncement(rows.length > 0 ? t('result.chineseCount', { count: rows.length }) : terms[0].meanings[0]);
     return (
         <Guesses guesses={guesses} listed={rows} onPick={onAccept}>
-            <ChineseCard terms={terms} />
+            <ChineseCard key={query} terms={terms} />
             <TitledWords title={t('result.chinese')} rows={rows} rowTestID="result-row" onOpen={onOpen} />
         </Guesses>
     );

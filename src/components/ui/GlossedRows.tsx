@@ -17,22 +17,11 @@ type Props = {
     children?: ReactNode;
 };
 
-/** A match that starts further in than this many characters could be cut off with the end of the line. */
-const VISIBLE_CHARACTERS = 11;
 /** "n. " or "vt. " at the start of a gloss. */
 const PART_LABEL = /^[a-z]+\. */;
 
-/** What stands before the matching sense: all of it where it is short, or else only the part of speech. */
-function leadUpTo(before: string): string {
-    if (before.length <= VISIBLE_CHARACTERS) {
-        return before;
-    }
-    const label = before.match(/\b[a-z]+\. /g)?.at(-1) ?? '';
-    return before.endsWith(label) && label ? label : `${label}… `;
-}
-
 function Gloss({ gloss, match }: ListedWord): ReactNode {
-    const text = match ? leadUpTo(gloss.slice(0, match[0])) : gloss;
+    const text = gloss.slice(0, match?.[0]);
     const [label] = PART_LABEL.exec(text) ?? [''];
     return (
         <Text lang="zh-Hans" numberOfLines={1} className="min-w-0 grow basis-36 text-body text-ink-soft">

@@ -26,6 +26,7 @@ export const result = {
     chinese: 'English words',
     chineseCount_one: '{{count}} English word',
     chineseCount_other: '{{count}} English words',
+    allMeanings: 'Show all meanings',
     inDictionary: 'In {{name}}',
     none: 'No matching word',
     noneHelp: '“{{query}}” is not in this dictionary. Check the spelling.',

@@ -28,6 +28,7 @@ export const result: typeof en.result = {
     chinese: '对应的英文',
     chineseCount_one: '{{count}} 个对应的英文词',
     chineseCount_other: '{{count}} 个对应的英文词',
+    allMeanings: '显示全部释义',
     inDictionary: '来自 {{name}}',
     none: '没有找到这个词',
     noneHelp: '当前词典未收录“{{query}}”。请检查拼写。',
