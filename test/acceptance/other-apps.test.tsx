@@ -34,6 +34,9 @@ const QUESTION = 'Import this file as a dictionary?';
 const CSV = numberedCsv(10);
 const only = (platform) => (name, tests) => Platform.OS === platform && describe(name, tests);
 
+const setClock = (time) => jest.spyOn(Date, 'now').mockReturnValue(time);
+afterEach(() => Date.now.mockRestore?.());
+
 const boxText = () => screen.getByTestId('query-input').props.defaultValue;
 
 /** Opens a file from a chat app, and gives the original's path and the URI that the app got. */
@@ -56,6 +59,8 @@ describe.each(SENDERS)('%s', (_, send) => {
         send('hello');
         show();
         await expectEntry('hello');
+        // However busy this machine is, the new Activity comes at once.
+        setClock(Date.now());
         for (let time = 0; time < 2; time++) {
             await recreateActivity();
             await settle();
@@ -81,10 +86,10 @@ describe.each(SENDERS)('%s', (_, send) => {
         show();
         await expectEntry('hello');
         closeActivity();
-        const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 5000);
+        setClock(Date.now() + 5000);
         send('hello');
         show();
-        await expectEntry('hello').finally(() => later.mockRestore());
+        await expectEntry('hello');
     });
 
     test.each([
