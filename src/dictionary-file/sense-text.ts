@@ -41,10 +41,20 @@ type Replacement = [from: string, to: string];
 
 const ALL_MARKS: Replacement[] = [
     ...[...SEPARATORS, GAP, '\r', '\\n'].map((mark): Replacement => [mark, '|']),
-    ...NOTE_BRACKETS.flatMap(([open, close]): Replacement[] => [[open, `|${NOTE_MARK}`], [close, '|']]),
+    ...NOTE_BRACKETS.flatMap(([open, close]): Replacement[] => [
+        [open, `|${NOTE_MARK}`],
+        [close, '|'],
+    ]),
 ];
 /** Most of ECDICT's translations have no others. */
-const USUAL_MARKS: Replacement[] = [[', ', '|'], ['. ', '|'], ['; ', '|'], ['\n', '|'], ['] ', '|'], ['[', `|${NOTE_MARK}`]];
+const USUAL_MARKS: Replacement[] = [
+    [', ', '|'],
+    ['. ', '|'],
+    ['; ', '|'],
+    ['\n', '|'],
+    ['] ', '|'],
+    ['[', `|${NOTE_MARK}`],
+];
 
 const replaced = (text: string, replacements: Replacement[]): string =>
     replacements.reduce((sql, [from, to]) => `replace(${sql}, '${from}', '${to}')`, text);
@@ -60,10 +70,10 @@ export function piecesSql(rough: string): string {
     return `'[' || replace(json_quote(${barred}), '|', '","') || ']'`;
 }
 
-/** SQL for text without the note that it may start with. It repeats `text`, which should be a column. */
-export function afterNoteSql(text: string): string {
+/** SQL for `unlabelled`, which is `text` without its label, and without the note that it may start with. */
+export function afterNoteSql(text: string, unlabelled: string): string {
     const cases = NOTE_BRACKETS.map(
         ([open, close]) => `WHEN ${open.charCodeAt(0)} THEN ltrim(substr(${text}, instr(${text}, '${close}') + 1))`,
     );
-    return `CASE unicode(${text}) ${cases.join(' ')} ELSE ${text} END`;
+    return `CASE unicode(${unlabelled}) ${cases.join(' ')} ELSE ${unlabelled} END`;
 }

@@ -1,4 +1,4 @@
-import { firstSenseKey, senseKey } from '@/dictionary-file/derived/chinese-senses';
+import { FIRST_SENSE_START, firstSenseRanges, senseKey } from '@/dictionary-file/derived/chinese-senses';
 import { RANK, TRANSLATED } from '@/dictionary-file/ranks';
 import { mainPiece, piecesOf, SEARCHED_CHARACTERS } from '@/dictionary-file/sense-text';
 import { glossesOf, type GlossMatch } from '@/lookup/chinese/glosses';
@@ -35,7 +35,7 @@ const FOR_SEVERAL_WORDS: Limits = { senses: 4, firstSenses: 2, glosses: 4 };
 /** The whole text, and up to two words in it. */
 const MAX_FULL_QUERIES = 3;
 
-/** Each list has pairs of a query's place and a key. */
+/** Each list has a query's place with each of its keys, or with each of its ranges. */
 const SHORTLIST = `
     SELECT found.query, found.isCore, entry.word, ${RANK} AS rank, entry.tag, entry.oxford, entry.exchange,
         substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) || ${USAGE_NOTE} AS meaning,
@@ -46,7 +46,9 @@ const SHORTLIST = `
                 ON hit.rowid IN (SELECT entry FROM dict_senses WHERE sense = wanted.value->>1 ORDER BY cost LIMIT ?)
             UNION ALL
             SELECT wanted.value->>0, hit.rowid, 0 FROM json_each(?) wanted CROSS JOIN stardict hit
-                ON hit.rowid IN (SELECT entry FROM dict_first_senses WHERE sense = wanted.value->>1 LIMIT ?)
+                ON hit.rowid IN (
+                    SELECT rowid FROM stardict INDEXED BY dict_first_senses
+                    WHERE ${FIRST_SENSE_START} BETWEEN wanted.value->>1 AND wanted.value->>2 LIMIT ?)
             UNION ALL
             SELECT wanted.value->>0, hit.rowid, 0 FROM json_each(?) wanted CROSS JOIN stardict hit
                 ON hit.word = wanted.value->>1 COLLATE NOCASE)
@@ -78,15 +80,15 @@ function sensesFor({ word }: Query): string[] {
 export async function findCandidates(db: SqlDatabase, queries: Query[]): Promise<Found[]> {
     const limits = queries.length > MAX_FULL_QUERIES ? FOR_SEVERAL_WORDS : FOR_ONE_WORD;
     const glosses = queries.map((query) => glossesOf(query, limits.glosses));
-    const pairs = (keys: string[][]): string =>
-        JSON.stringify(keys.flatMap((ofQuery, place) => ofQuery.map((key) => [place, key])));
+    const listed = (keys: (string | string[])[][]): string =>
+        JSON.stringify(keys.flatMap((ofQuery, place) => ofQuery.map((key) => [place, key].flat())));
     const senses = queries.map(sensesFor);
     const entries = await db.all<CandidateEntry & { query: number }>(SHORTLIST, [
-        pairs(senses.map((ofQuery) => ofQuery.map(senseKey))),
+        listed(senses.map((ofQuery) => ofQuery.map(senseKey))),
         limits.senses,
-        pairs(senses.map((ofQuery) => ofQuery.map(firstSenseKey))),
+        listed(senses.map((ofQuery) => ofQuery.flatMap(firstSenseRanges))),
         limits.firstSenses,
-        pairs(glosses.map((ofQuery) => [...ofQuery.keys()])),
+        listed(glosses.map((ofQuery) => [...ofQuery.keys()])),
     ]);
     return queries.map((query, place) => ({
         query,
