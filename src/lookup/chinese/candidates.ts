@@ -1,5 +1,6 @@
 import { FIRST_SENSE_START, firstSenseRanges, senseKey } from '@/dictionary-file/derived/chinese-senses';
-import { RANK, TRANSLATED } from '@/dictionary-file/ranks';
+import { FORM_TYPE_CODE, isPairOf, LEMMA_CODE, PAIR_VALUE, pairsOf } from '@/dictionary-file/exchange';
+import { RANK, RANKED, TRANSLATED } from '@/dictionary-file/ranks';
 import { mainPiece, piecesOf, SEARCHED_CHARACTERS } from '@/dictionary-file/sense-text';
 import { glossesOf, type GlossMatch } from '@/lookup/chinese/glosses';
 import type { Query } from '@/lookup/chinese/queries';
@@ -15,7 +16,8 @@ export type CandidateEntry = {
     rank: number | null;
     tag: string | null;
     oxford: number | null;
-    exchange: string | null;
+    /** The word that it is an inflected form of. */
+    base: string | null;
     /** Whether `dict_senses` shortlisted it: it is a common word, or the dictionary is a short list. */
     isCore: number;
     hasDefinition: number | null;
@@ -35,9 +37,13 @@ const FOR_SEVERAL_WORDS: Limits = { senses: 4, firstSenses: 2, glosses: 4 };
 /** The whole text, and up to two words in it. */
 const MAX_FULL_QUERIES = 3;
 
+/** A plural is always a form. With a rank of its own, a participle is a word in its own right: "building". */
+const BASE = `iif(instr(entry.exchange, '${LEMMA_CODE}:') AND (instr(entry.exchange, '${FORM_TYPE_CODE}:s') OR ${RANKED} IS NOT TRUE),
+    (SELECT ${PAIR_VALUE} FROM ${pairsOf('entry.exchange')} WHERE ${isPairOf(LEMMA_CODE)}), NULL)`;
+
 /** Each list has a query's place with each of its keys, or with each of its ranges. */
 const SHORTLIST = `
-    SELECT found.query, found.isCore, entry.word, ${RANK} AS rank, entry.tag, entry.oxford, entry.exchange,
+    SELECT found.query, found.isCore, entry.word, ${RANK} AS rank, entry.tag, entry.oxford, ${BASE} AS base,
         substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) || ${USAGE_NOTE} AS meaning,
         entry.definition <> '' AS hasDefinition
     FROM (

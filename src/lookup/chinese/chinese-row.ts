@@ -6,7 +6,7 @@ import type { Glossed } from '@/models/glossed';
 // A row shows why it is listed: "desert" is there for its verb, not for 沙漠.
 
 /** A narrow phone shows about this many characters of a gloss. */
-const VISIBLE_CHARACTERS = 20;
+const VISIBLE_CHARACTERS = 12;
 
 /** A row with nothing to highlight. */
 export function withoutMatch(row: Glossed): ChineseRow {

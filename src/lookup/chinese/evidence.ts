@@ -49,8 +49,6 @@ const RANK_OFFSET = 500;
 /** What a word without a rank counts as. */
 const LOWEST_RANK = 50_000;
 
-const LEMMA = /(?:^|\/)0:/;
-
 /** The mean number of times that a character of the word is in the translation, and at least 1. */
 function occurrences(word: string, translation: string): number {
     const characters = [...word];
@@ -83,7 +81,7 @@ export function evidenceOf({ entry, sense, gloss }: Candidate, query: Query): Ev
         unranked: Number(isUnranked),
         phrase: Number(isUnranked && entry.word.includes(' ')),
         definition: Number(isUnranked && !!entry.hasDefinition),
-        form: Number(isUnranked && LEMMA.test(entry.exchange ?? '')),
+        form: Number(entry.base !== null),
     };
 }
 

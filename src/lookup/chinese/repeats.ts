@@ -1,4 +1,3 @@
-import { parseForms } from '@/dictionary-file/exchange';
 import type { Candidate } from '@/lookup/chinese/candidates';
 import { namedBases } from '@/lookup/entry/base-candidates';
 import { isOneEditFrom } from '@/lookup/spelling/edits';
@@ -10,19 +9,12 @@ const MIN_MISSPELT_LETTERS = 5;
 
 /** What phrases that are the same may differ in: "the spring festival", "artificial intelligence (AI)". */
 const EXTRAS = /^(?:the|an?|to|be) | \(.*|[^a-z0-9\u0080-\uffff]/g;
-const PLURAL = /(?:^|\/)1:s/;
 const BRITISH = /(?<=..)our|(?<=...[iy])s(?=e|ation)|(?<=[tb])re$|ll/g;
 const AMERICAN: Record<string, string> = { our: 'or', s: 'z', re: 'er', ll: 'l' };
 
 /** ECDICT has some ordinary words in capitals, and their exam tags tell them. */
 function isAbbreviation({ entry, sense }: Candidate): boolean {
     return sense?.part === 'abbreviation' || (!entry.tag && /^[^a-z ]{2,}s?$|^[a-z]{1,4}\.$/.test(entry.word));
-}
-
-/** With a rank of its own, a participle is a word in its own right: "building", "interested". */
-function linkedBases({ entry: { word, rank, exchange } }: Candidate): string[] {
-    const isForm = rank === null || PLURAL.test(exchange ?? '');
-    return isForm ? parseForms(word, exchange).flatMap((form) => (form.kind === 'lemma' ? form.word : [])) : [];
 }
 
 /**
@@ -41,7 +33,7 @@ export function withoutRepeats(candidates: Candidate[]): Candidate[] {
         const key = entry.word.toLowerCase().replace(EXTRAS, '');
         // A note after the sense is about another: "glasses" is 眼镜, and also a plural of 玻璃.
         const named = gloss || !sense ? [] : namedBases(sense.line.slice(0, sense.start + sense.written.length));
-        const bases = gloss ? [] : [...named, ...linkedBases(candidate)];
+        const bases = gloss ? [] : named.concat(entry.base ?? []);
         // ECDICT has misspellings among its rare headwords: "labrary".
         const isRare = !gloss && !entry.isCore;
         const isRepeat =
