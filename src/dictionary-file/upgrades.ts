@@ -11,6 +11,7 @@ import type { SqlDatabase } from '@/models/sql';
 /** `onProgress` takes a fraction from 0 to 1, and may throw to stop the work. */
 type UpgradeStep = (db: SqlDatabase, onProgress: (fraction: number) => void) => Promise<void>;
 
+/** Indexes on `stardict` stay, since an imported database may have given its own any name. */
 async function dropDerivedTables(db: SqlDatabase): Promise<void> {
     const tables = await db.all<{ name: string }>(
         `SELECT name FROM sqlite_master WHERE type = 'table' AND name GLOB 'dict_*'`,

@@ -59,7 +59,7 @@ export default function PreviewPanel({ preview, onEncoding, onConfirm, onLeave }
             spokenLabel: t('job.preview.column', { column, example }),
         };
     });
-    const hasTwoColumns = columnChoices.length > 1;
+    const hasTwoColumns = rows.some((cells) => cells.slice(1).some((cell) => cell.trim() !== ''));
 
     return (
         <>
