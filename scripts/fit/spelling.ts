@@ -24,14 +24,17 @@ import { openSqlite } from '../node/sqlite';
 // Fits src/lookup/spelling/weights.ts to the halves of the lists that the benchmark does not judge, and prints it.
 // Usage: npm run fit:spelling -- DICTIONARY.db FOLDER, where FOLDER is what BENCH_DATA names.
 
+/** The learners' list counts twice: it is half as long, and they are the app's users. */
+const LISTS = [COMMON_MISSPELLINGS, LEARNER_MISSPELLINGS, LEARNER_MISSPELLINGS];
 /** Each weight in turn moves by each of these for as long as that helps. */
-const STEPS = [6, 2];
+const STEPS = [8, 4, 2];
 /** Costs are in tenths of a natural logarithm. */
 const COST_PER_NAT = 10;
 /** The chance granted to any answer, so that one hopeless line of a list can't pull the weights. */
 const NOISE = 0.005;
 /** How many corrected misspellings one needless correction outweighs: of a word in running text, and of a rare one. */
-const FALSE_ALARM = { runningText: 2, rareWord: 0.1 };
+const FALSE_ALARM = { runningText: 1, rareWord: 0.05 };
+const SHORTLIST = 12;
 /** One in this many of the dictionary's rare words is used. */
 const RARE_WORD_STRIDE = 10;
 
@@ -46,6 +49,16 @@ async function doubtfulHit(db: SqlDatabase, word: string, right: string[], false
     return hit && isDoubtful(hit, word)
         ? [{ hit, found: await findHitCandidates(db, hit.sw, others), right, falseAlarm }]
         : [];
+}
+
+/** The cheapest candidates under today's weights, without the misspelling itself. The rest would only cost time. */
+function shortlist(wrong: string, candidates: Candidate[]): Candidate[] {
+    return candidates
+        .filter(({ row: [word] }) => word.toLowerCase() !== wrong)
+        .flatMap((candidate) => rankCorrections(wrong, [candidate]).map(({ cost }) => ({ candidate, cost })))
+        .sort((a, b) => a.cost - b.cost)
+        .slice(0, SHORTLIST)
+        .map(({ candidate }) => candidate);
 }
 
 /** The logarithm of the chance that the costs give to the right answers. */
@@ -93,14 +106,14 @@ function fit(start: Weights, tables: (keyof Weights)[], scoreOf: (weights: Weigh
 async function main([path, folder]: string[]): Promise<void> {
     const db = openSqlite(path, { readonly: true });
     const linesOf = (file: string): string[] => readFileSync(join(folder, file), 'utf8').trim().split(/\r?\n/);
-    const misspellings = parseMisspellings([COMMON_MISSPELLINGS, LEARNER_MISSPELLINGS].flatMap(linesOf)).filter(
+    const misspellings = parseMisspellings(LISTS.flatMap(linesOf)).filter(
         ({ wrong, right }) => /^[a-z]{2,}$/.test(wrong) && !isHeldOut(right[0]),
     );
     const misses: Miss[] = [];
     const hits: Hit[] = [];
     for (const { wrong, right } of misspellings) {
         const { candidates } = await findMissCandidates(db, wrong, []);
-        misses.push({ wrong, right, candidates: candidates.filter(({ row: [word] }) => word.toLowerCase() !== wrong) });
+        misses.push({ wrong, right, candidates: shortlist(wrong, candidates) });
         hits.push(...(await doubtfulHit(db, wrong, right)));
     }
     const rare = await db.all<{ word: string }>(

@@ -82,5 +82,3 @@ export function chooseBases(word: string, candidates: BaseCandidate[], links: Li
     const evidence = gatherEvidence(word, candidates, links);
     return slots.length === 1 ? basesOfWord(evidence, links) : basesOfPhrase(evidence, slots);
 }
-
-export { namedBases } from '@/lookup/entry/base-candidates';

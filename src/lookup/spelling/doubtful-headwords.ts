@@ -13,9 +13,10 @@ import { WEIGHTS } from '@/lookup/spelling/weights';
 const SPECIALISED = /^\s*(?:abbr\.|\[|[^\n,;；]*(?:人名|地名|姓氏))/;
 
 /** Whether a headword may be a mistake. Affixes, phrases, dots and capitals are typed on purpose. */
-export function isDoubtful({ word, sw, marked, corpusRank, definition }: Match, typed: string): boolean {
-    const isEstablished =
-        Boolean(marked) || isFiller(sw) || (corpusRank !== null && corpusRank <= RARE_RANK && Boolean(definition));
+export function isDoubtful({ word, sw, marked, corpusRank, frq, definition }: Match, typed: string): boolean {
+    // The British corpus also ranks some misspellings, such as "mony".
+    const isFrequent = corpusRank !== null && corpusRank <= RARE_RANK && Boolean(frq || definition);
+    const isEstablished = Boolean(marked) || isFrequent || isFiller(sw);
     const isTypedWithCapitals = typed === word && word !== sw;
     return (
         word.toLowerCase() === sw && /^[a-z]+$/.test(sw) && isCorrectable(sw) && !isEstablished && !isTypedWithCapitals

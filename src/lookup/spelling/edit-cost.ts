@@ -9,6 +9,33 @@ const SOUND_ALIKES = 'ckq csz gj mn dt bp fv fp lr st ct xs xc uw vw gk bd'.spli
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const CODES = 128;
 
+/** Each pair of letters whose keys touch, in one order. */
+const NEIGHBOUR_KEYS = new Set(
+    KEYBOARD.flatMap((letters, row) =>
+        [...letters].flatMap((letter, at) => {
+            const below = KEYBOARD[row + 1]?.slice(Math.max(at - 1, 0), at + 1) ?? '';
+            return [...(letters.charAt(at + 1) + below)].map((other) => letter + other);
+        }),
+    ),
+);
+
+/** What it costs that the letter at this place of the typed word should not be there. */
+function extraCost(typed: string, at: number, costs: EditCosts): number {
+    const letter = typed[at];
+    if (letter === typed[at - 1]) {
+        return costs.extraDouble;
+    }
+    if (letter === 'e' && at === typed.length - 1) {
+        return costs.extraFinalE;
+    }
+    const touches = (other?: string): boolean =>
+        NEIGHBOUR_KEYS.has(letter + other) || NEIGHBOUR_KEYS.has(other + letter);
+    if (touches(typed[at - 1]) || touches(typed[at + 1])) {
+        return costs.extraNeighbourKey;
+    }
+    return VOWELS.includes(letter) ? costs.extraVowel : costs.extra;
+}
+
 /** For each typed character code, the cost of its standing for each other one. */
 function replacementCosts(costs: EditCosts): number[][] {
     const table = Array.from({ length: CODES }, () => new Array<number>(CODES).fill(costs.replaced));
@@ -20,12 +47,7 @@ function replacementCosts(costs: EditCosts): number[][] {
             }
         }
     };
-    KEYBOARD.forEach((letters, row) =>
-        [...letters].forEach((letter, at) => {
-            const below = KEYBOARD[row + 1]?.slice(Math.max(at - 1, 0), at + 1) ?? '';
-            relate(letter, letters.charAt(at + 1) + below, costs.replacedNeighbourKey);
-        }),
-    );
+    NEIGHBOUR_KEYS.forEach(([letter, other]) => relate(letter, other, costs.replacedNeighbourKey));
     SOUND_ALIKES.forEach((letters) => relate(letters, letters, costs.replacedSoundAlike));
     relate(VOWELS, VOWELS, costs.replacedVowel);
     table.forEach((row, code) => (row[code] = 0));
@@ -43,10 +65,7 @@ export function editCostFrom(typed: string, costs: EditCosts): (key: string, lim
     replacementTables.set(costs, table);
     const size = typed.length;
     const codes = [...typed].map((letter) => letter.charCodeAt(0));
-    const extras = [...typed].map((letter, at) => {
-        const single = VOWELS.includes(letter) ? costs.extraVowel : costs.extra;
-        return letter === typed[at - 1] ? costs.extraDouble : single;
-    });
+    const extras = codes.map((_, at) => extraCost(typed, at, costs));
     const rows = [[0]];
     extras.forEach((extra, at) => rows[0].push(rows[0][at] + extra));
     const swaps = codes.map((_, at) =>

@@ -3,7 +3,7 @@ import { phoneticKeysOf } from '@/dictionary-file/phonetic-key';
 import { RARE_RANK } from '@/dictionary-file/ranks';
 import { asJson, basesWithCodes, type CandidateRow, LISTED_FORMS, parseRows } from '@/lookup/spelling/candidate-rows';
 import { editsOf, isOneEditFrom, swapsOf } from '@/lookup/spelling/edits';
-import { byDerivation, byEdits, type Candidate } from '@/lookup/spelling/rank-corrections';
+import { byDerivation, byEdits, type Candidate, isSeveralWords } from '@/lookup/spelling/rank-corrections';
 import type { SqlDatabase } from '@/models/sql';
 
 // What a rare headword may be a misspelling of. An exact hit must stay quick, so only common words are searched.
@@ -60,7 +60,7 @@ export async function findHitCandidates(db: SqlDatabase, typed: string, sameKey:
         ],
     );
     const common = [...parseRows(found.near).filter(([, key]) => isOneEditFrom(typed, key)), ...parseRows(found.alike)];
-    const spaced = sameKey.filter((word) => /^[a-z]+(?:[ '][a-z]+)+$/.test(word));
+    const spaced = sameKey.filter((word) => isSeveralWords(word));
     const isOtherWord = ([, key]: CandidateRow): boolean => key !== typed;
     return {
         candidates: [

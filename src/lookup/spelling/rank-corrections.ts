@@ -46,6 +46,11 @@ export function rarityCost(rarity: number | null, { words }: Weights = WEIGHTS):
     return words.tenfoldRarity * Math.log10(capped + RARITY_FLOOR) + (rarity === null ? words.outsideCore : 0);
 }
 
+/** Whether a headword is a phrase or a contraction. A hyphenated word is as often a mere variant. */
+export function isSeveralWords(word: string): boolean {
+    return /^[a-z]+(?:[ '][a-z]+)+$/.test(word);
+}
+
 /** What a candidate costs before any edit. */
 function wordCost(typed: string, { row, soundsAlike }: Candidate, weights: Weights): number {
     const [word, key, rarity, isRanked] = row;
@@ -55,8 +60,9 @@ function wordCost(typed: string, { row, soundsAlike }: Candidate, weights: Weigh
         rarityCost(isGrammarWord ? Math.min(rarity ?? Infinity, GRAMMAR_WORD.rarity) : rarity, weights) +
         (word === key ? 0 : words.capitalOrMark) +
         (rarity === null || isRanked ? 0 : words.estimatedRarity) +
+        (key[key.length - 1] === typed[typed.length - 1] ? 0 : words.otherLastLetter) +
         (soundsAlike ? 0 : words.otherSound);
-    const isRunTogether = key === typed && /^[a-z]+(?:[ '-][a-z]+)+$/.test(word);
+    const isRunTogether = key === typed && isSeveralWords(word);
     return isRunTogether ? Math.min(cost, words.sameLetters) : cost;
 }
 

@@ -3,19 +3,22 @@
 
 /** The cost of each way in which a typed word differs from the one that was meant. */
 const EDIT_COSTS = {
-    replaced: 64,
+    replaced: 58,
     replacedVowel: 47,
-    replacedSoundAlike: 38,
-    replacedNeighbourKey: 45,
-    missing: 24,
-    missingVowel: 32,
-    missingDouble: 14,
-    extra: 45,
-    extraVowel: 45,
-    extraDouble: 20,
-    swapped: 32,
+    replacedSoundAlike: 36,
+    replacedNeighbourKey: 39,
+    missing: 22,
+    missingVowel: 30,
+    missingDouble: 18,
+    extra: 41,
+    extraVowel: 43,
+    extraDouble: 24,
+    /** A letter whose key is beside that of the letter before or after it. */
+    extraNeighbourKey: 47,
+    extraFinalE: 18,
+    swapped: 28,
     swappedVowels: 28,
-    swappedAcross: 58,
+    swappedAcross: 54,
     firstLetter: 16,
 };
 
@@ -24,16 +27,17 @@ const WORD_COSTS = {
     tenfoldRarity: 18,
     /** A word outside the core, beyond what the rarest word in it costs. */
     outsideCore: 20,
-    /** The typed letters with a space, hyphen or apostrophe: "in front" for "infront". It stands for the rarity too. */
-    sameLetters: 106,
+    /** The typed letters with a space or an apostrophe: "in front" for "infront". It stands for the rarity too. */
+    sameLetters: 102,
     capitalOrMark: 10,
     /** An inflected form, whose rarity is only estimated from its base's. */
     estimatedRarity: 8,
+    otherLastLetter: 10,
     otherSound: 6,
     /** The percentage of its edits that a word with the same sound pays, so that "fotograf" reaches "photograph". */
     sameSoundPercent: 80,
     /** In place of edits: the form that the typed word's base lists, as "taught" is for "teached". */
-    listedForm: 6,
+    listedForm: 4,
 };
 
 /** What it costs to take a rare headword as meant, beyond its rarity. A cheaper correction is offered above it. */
