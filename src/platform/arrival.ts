@@ -23,9 +23,10 @@ function decode(escaped: string): string {
 
 /** One short line, without control characters or marks that reverse the text. */
 function oneLine(text: string): string {
-    const line = text.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trimStart();
-    // A character is at most two code units, and the cut must not fall between them.
-    return [...line.slice(0, 2 * MAX_CHARACTERS)].slice(0, MAX_CHARACTERS).join('').trimEnd();
+    // A whole chapter can be shared. Ten times the limit leaves plenty for the white space that is dropped.
+    const start = text.trimStart().slice(0, 10 * MAX_CHARACTERS);
+    const line = start.replace(/[\s\p{Cc}\u202a-\u202e\u2066-\u2069]+/gu, ' ').trimStart();
+    return [...line].slice(0, MAX_CHARACTERS).join('').trimEnd();
 }
 
 /** The search for a shared text. */
