@@ -24,7 +24,8 @@ const PHRASES = `give up; give sb up; give up doing; pick up; pick sb up; pick s
     enjoy oneself; do one's best; do your best; do good; provide sb with sth; so...that; not only ... but also;
     prefer A to B; decide to do sth; bite off more than one can chew; cannot help; in sb's shoes; back up; a lot;
     attach importance to; credit card; read in; book in; high school; in time; he is; to go; have sth on; lay for;
-    one day; take up; take up the running; to one's name; at it; the weather; fuck off; pick me up`
+    one day; take up; take up the running; to one's name; at it; the weather; fuck off; pick me up;
+    take in; take the lead`
     .split(/;\s+/)
     .map((word) => ({ word, translation: '短语' }));
 
@@ -56,6 +57,8 @@ test.each([
     ['an adverb inside', 'depends heavily on', 'depend on'],
     ['other words around', 'please get better', 'get better'],
     ['an object after', 'took advantage of them', 'take advantage of'],
+    ['a set phrase before a preposition', 'took the lead in', 'take the lead'],
+    ['a plain object before the same word', 'took the dog in', 'take in'],
     ['an inflected headword', 'carried out', 'carry out'],
     ['a plural noun', 'credit cards', 'credit card'],
     ["the user's placeholder", 'pay attention to sth.', 'pay attention to'],

@@ -3,7 +3,7 @@ import { isOffensive } from '@/lookup/offensive';
 import { align, type Alignment } from '@/lookup/phrases/alignment';
 import { findCandidates } from '@/lookup/phrases/candidates';
 import { MATCH_WEIGHTS } from '@/lookup/phrases/evidence';
-import { isOutdone, type Scored } from '@/lookup/phrases/rivals';
+import { inOrder, isOutdone, type Scored } from '@/lookup/phrases/rivals';
 import { type Token, tokenise } from '@/lookup/phrases/tokens';
 import { weigh } from '@/lookup/phrases/weigh';
 import { standsForNoun } from '@/lookup/phrases/word-classes';
@@ -39,12 +39,13 @@ export async function alignPhrases(sources: LookupSources, text: string): Promis
 
 /** Up to three phrases that are in the text, best first: "gave it up" gives "give up". */
 export async function findPhrasesIn(sources: LookupSources, text: string): Promise<Glossed[]> {
-    const ranked = (await alignPhrases(sources, text))
-        .map((alignment) => ({ ...alignment, score: weigh(alignment.evidence, MATCH_WEIGHTS) }))
-        .sort((a, b) => b.score - a.score || (a.word < b.word ? -1 : 1));
+    const scored = (await alignPhrases(sources, text)).map((alignment) => ({
+        ...alignment,
+        score: weigh(alignment.evidence, MATCH_WEIGHTS),
+    }));
     const tokens = tokenise(text);
     const chosen: Scored[] = [];
-    for (const phrase of ranked) {
+    for (const phrase of inOrder(scored, tokens)) {
         if (
             chosen.length < MAX_PHRASES &&
             !chosen.some((better) => isOutdone(phrase, better, tokens)) &&

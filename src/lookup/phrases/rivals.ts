@@ -36,6 +36,24 @@ function isMerePiece(piece: Scored, whole: Scored, tokens: Token[]): boolean {
     return missing === lastOf(whole) ? isContent(tokens[missing]) : tokens[lastOf(piece)].wordClass !== 'particle';
 }
 
+/** Whether the phrase takes for its object the noun of a set phrase, as "take in" would in "took the lead in". */
+function splitsSetPhrase(phrase: Scored, other: Scored, tokens: Token[]): boolean {
+    return (
+        phrase.places.length === 2 &&
+        tokens[lastOf(phrase)].wordClass !== 'particle' &&
+        other.places[0] === phrase.places[0] &&
+        lastOf(other) === lastOf(phrase) - 1 &&
+        isContent(tokens[lastOf(other)]) &&
+        other.evidence.variableLost + other.evidence.technical === 0
+    );
+}
+
+/** The phrases by score, except that one which splits a set phrase comes last. */
+export function inOrder(phrases: Scored[], tokens: Token[]): Scored[] {
+    const splits = (phrase: Scored): number => Number(phrases.some((other) => splitsSetPhrase(phrase, other, tokens)));
+    return [...phrases].sort((a, b) => splits(a) - splits(b) || b.score - a.score || (a.word < b.word ? -1 : 1));
+}
+
 /** Whether a better phrase already explains the words of this one. */
 export function isOutdone(phrase: Scored, better: Scored, tokens: Token[]): boolean {
     const shared = phrase.places.filter((place) => better.places.includes(place)).length;
