@@ -3,8 +3,8 @@ import { join } from 'node:path';
 
 import { findCandidates } from '@/lookup/chinese/candidates';
 import { type Evidence, evidenceOf, WEIGHTS } from '@/lookup/chinese/evidence';
+import { isOfferable } from '@/lookup/chinese/offerable';
 import { readQueries } from '@/lookup/chinese/queries';
-import { isOfferable } from '@/lookup/chinese/ranking';
 import type { LookupSources } from '@/models/lookup';
 
 import { type Choice, fitChoices } from './choice-model';

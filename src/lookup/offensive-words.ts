@@ -11,8 +11,8 @@ const AMBIGUOUS_WORDS = `abo ass boob chink cock coon cum dick dyke fag faggot f
     spastic spook tit`;
 
 /** What the package lacks, where ECDICT or CC-CEDICT gives it without a label. */
-const MORE_WORDS = `blackamoor chinaman chinamen chinky coolie crap darkies gook gweilo jap mongoloid negress negroid
-    nigga paki raghead retarded sambo squaw towelhead`;
+const MORE_WORDS = `blackamoor chinaman chinamen chinky coolie crap darkies faggotry gook gweilo jap mongoloid negress negroid
+    nigga paki raghead retarded sambo squaw titty towelhead`;
 
 const wordsIn = (text: string): string[] => text.split(/\s+/);
 
@@ -23,7 +23,7 @@ const COMPOUNDS = [
     'fuck',
     'cocksuck',
     '(?:bull|horse|dog|chicken|dip|ape|bat)shit',
-    '\\b(?:ass|dick)(?:hole|head|wipe)',
+    '\\b(?:ass|dick)-?(?:hole|head|wipe)',
     "(?:in the|['’]s|kiss|kick|smart)[ -]ass\\b",
 ].join('|');
 

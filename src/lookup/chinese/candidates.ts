@@ -34,6 +34,9 @@ type Limits = { senses: number; firstSenses: number; glosses: number };
 const FOR_ONE_WORD: Limits = { senses: 20, firstSenses: 10, glosses: 20 };
 const FOR_SEVERAL_WORDS: Limits = { senses: 4, firstSenses: 2, glosses: 4 };
 
+/** Long senses that start alike share a key, so this many are read to find the one that is wanted. */
+const MAX_SAME_START = 60;
+
 /** The whole text, and up to two words in it. */
 const MAX_FULL_QUERIES = 3;
 
@@ -41,7 +44,7 @@ const MAX_FULL_QUERIES = 3;
 const BASE = `iif(instr(entry.exchange, '${LEMMA_CODE}:') AND (instr(entry.exchange, '${FORM_TYPE_CODE}:s') OR ${RANKED} IS NOT TRUE),
     (SELECT ${PAIR_VALUE} FROM ${pairsOf('entry.exchange')} WHERE ${isPairOf(LEMMA_CODE)}), NULL)`;
 
-/** Each list has a query's place with each of its keys, or with each of its ranges. */
+/** Each list has a query's place with each of its keys, or with each of its ranges and that range's sense. */
 const SHORTLIST = `
     SELECT found.query, found.isCore, entry.word, ${RANK} AS rank, entry.tag, entry.oxford, ${BASE} AS base,
         substr(entry.translation, 1, ${SEARCHED_CHARACTERS}) || ${USAGE_NOTE} AS meaning,
@@ -53,8 +56,10 @@ const SHORTLIST = `
             UNION ALL
             SELECT wanted.value->>0, hit.rowid, 0 FROM json_each(?) wanted CROSS JOIN stardict hit
                 ON hit.rowid IN (
-                    SELECT rowid FROM stardict INDEXED BY dict_first_senses
-                    WHERE ${FIRST_SENSE_START} BETWEEN wanted.value->>1 AND wanted.value->>2 LIMIT ?)
+                    SELECT id FROM (
+                        SELECT rowid AS id, translation FROM stardict INDEXED BY dict_first_senses
+                        WHERE ${FIRST_SENSE_START} BETWEEN wanted.value->>1 AND wanted.value->>2 LIMIT ${MAX_SAME_START})
+                    WHERE instr(lower(translation), wanted.value->>3) LIMIT ?)
             UNION ALL
             SELECT wanted.value->>0, hit.rowid, 0 FROM json_each(?) wanted CROSS JOIN stardict hit
                 ON hit.word = wanted.value->>1 COLLATE NOCASE)
@@ -71,8 +76,9 @@ export function sharedCharacters(word: string, translation: string): number {
 function toCandidate(entry: CandidateEntry, query: Query, glosses: Map<string, GlossMatch>): Candidate {
     const sense = findSense(entry.meaning, query);
     const gloss = glosses.get(entry.word.toLowerCase());
-    // The last word alone usually says too little: a 洗衣机 is not any "machine".
-    const counts = gloss && (!gloss.isLastWord || (!sense && sharedCharacters(query.word, entry.meaning) === 1));
+    // A part of a gloss usually says too little: a 洗衣机 is not any "machine". But 生气, "get angry", is "angry".
+    const isBorneOut = sense ? sense.ending === '的' : sharedCharacters(query.word, entry.meaning) === 1;
+    const counts = gloss && (!gloss.isPart || isBorneOut);
     return { entry, sense, gloss: counts ? gloss : null };
 }
 
@@ -92,7 +98,11 @@ export async function findCandidates(db: SqlDatabase, queries: Query[]): Promise
     const entries = await db.all<CandidateEntry & { query: number }>(SHORTLIST, [
         listed(senses.map((ofQuery) => ofQuery.map(senseKey))),
         limits.senses,
-        listed(senses.map((ofQuery) => ofQuery.flatMap(firstSenseRanges))),
+        listed(
+            senses.map((ofQuery) =>
+                ofQuery.flatMap((sense) => firstSenseRanges(sense).map((range) => [...range, sense])),
+            ),
+        ),
         limits.firstSenses,
         listed(glosses.map((ofQuery) => [...ofQuery.keys()])),
     ]);

@@ -7,37 +7,37 @@ import { fitsEnding, hasAskedPart } from '@/lookup/chinese/sense-match';
 /** In log-odds. A place, rank or count enters as its natural logarithm. `npm run fit:chinese` fits them. */
 export const WEIGHTS = {
     /** The entry has the query as a sense. */
-    sense: 0.81,
-    sensePlace: -0.77,
-    linePlace: -0.24,
+    sense: 0.76,
+    sensePlace: -0.76,
+    linePlace: -0.2,
     /** The sense is on a line such as [医]. */
-    specialist: -0.25,
+    specialist: -0.26,
     /** The sense is more than the query: it has a note or other pieces. */
-    widerSense: -1.62,
+    widerSense: -1.63,
     /** The sense has a 的 or 地 that the query lacks, and CC-CEDICT does not give the word. */
-    extraEnding: -2.05,
+    extraEnding: -2.06,
     /** How often the query's characters occur in the translation: its other senses are alike, so this one is central. */
-    echoes: 1.21,
+    echoes: 1.22,
     /** CC-CEDICT gives the word. */
-    gloss: 0.66,
-    glossPlace: -0.5,
+    gloss: 0.71,
+    glossPlace: -0.51,
     /** Both dictionaries have it. */
-    agreement: 1.16,
+    agreement: 1.18,
     /** Only CC-CEDICT has it, and this share of the query's characters is in the translation: 蛋 of 鸡蛋. */
-    sharedCharacters: 1.14,
+    sharedCharacters: 1.13,
     /** The query ends in 的 or 地, and the word is an adjective or an adverb. */
     askedPart: 3.86,
-    rank: -0.7,
+    rank: -0.47,
     /** The translation's length in characters: a word with many senses is less surely this one. */
-    translationLength: -0.75,
-    schoolTag: 0.76,
-    oxford: 0.76,
-    /** The next ones are for words and phrases with no rank. */
-    unranked: -1.27,
-    phrase: 1.55,
-    definition: -0.85,
+    translationLength: -0.72,
+    schoolTag: 0.82,
+    oxford: 0.78,
+    /** The next three are for words and phrases with no rank. */
+    unranked: -1.61,
+    phrase: 1.47,
+    definition: -0.88,
     /** An inflected form. */
-    form: -0.3,
+    form: -0.54,
 };
 
 export type Evidence = Record<keyof typeof WEIGHTS, number>;
@@ -45,7 +45,7 @@ export type Evidence = Record<keyof typeof WEIGHTS, number>;
 const SIGNS = Object.keys(WEIGHTS) as (keyof Evidence)[];
 
 /** Ranks are raised by this, since the most frequent words are frequent for their many other senses. */
-const RANK_OFFSET = 500;
+const RANK_OFFSET = 100;
 /** What a word without a rank counts as. */
 const LOWEST_RANK = 50_000;
 

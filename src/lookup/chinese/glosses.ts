@@ -7,8 +7,8 @@ export type GlossMatch = {
     /** Among the query's meanings, and among all the glosses in those. */
     meaningPlace: number;
     glossPlace: number;
-    /** Whether the word is only the last of the gloss: "uncle" in "paternal uncle". */
-    isLastWord: boolean;
+    /** Whether the word is only the main part of the gloss: "uncle" in "paternal uncle", "adult" in "adult person". */
+    isPart: boolean;
 };
 
 const NOTES = /\([^()]*\)/g;
@@ -19,6 +19,7 @@ const NAME_WITH_DESCRIPTION = /^([A-Z][^,]*),.*/;
 const HEADWORD = /^[a-z0-9][a-z0-9'.-]*(?: [a-z0-9'.-]+){0,6}$/;
 /** What a headword may or may not have: "be interested", "a lot", "look after sb". */
 const OPTIONAL_WORDS = /^(?:be|i'm|an?|the) | (?:sb|sth)$/g;
+const MAIN_PART = /^(.+?) (?:person|people)(?: or people)?$|^\S+ (\S+)$/;
 
 /** For each gloss in a meaning, its spellings as a lowercase headword.  */
 function headwordsIn(meaning: string): string[][] {
@@ -43,7 +44,7 @@ function adverbOf(adjective: string): string {
 export function glossesOf({ terms, ending }: Query, limit: number): Map<string, GlossMatch> {
     const glosses = new Map<string, GlossMatch>();
     const add = (headword: string, match: GlossMatch): void => {
-        if (glosses.get(headword)?.isLastWord ?? true) {
+        if (glosses.get(headword)?.isPart ?? true) {
             glosses.set(headword, match);
         }
     };
@@ -51,12 +52,12 @@ export function glossesOf({ terms, ending }: Query, limit: number): Map<string, 
     let glossPlace = 0;
     for (let meaningPlace = 0; meaningPlace < meanings.length && glosses.size < limit; meaningPlace++) {
         for (const spellings of headwordsIn(meanings[meaningPlace])) {
-            const match = { meaningPlace, glossPlace: glossPlace++, isLastWord: false };
+            const match = { meaningPlace, glossPlace: glossPlace++, isPart: false };
             const adverbs = ending === '地' ? [adverbOf(spellings[0])] : [];
             [...spellings, ...adverbs].forEach((headword) => add(headword, match));
-            const words = spellings[0].split(' ');
-            if (words.length === 2 && meaningPlace === 0) {
-                add(words[1], { ...match, isLastWord: true });
+            const part = meaningPlace === 0 ? MAIN_PART.exec(spellings[0]) : null;
+            if (part) {
+                add(part[1] ?? part[2], { ...match, isPart: true });
             }
         }
     }

@@ -30,6 +30,7 @@ const CEDICT = `
     叔叔 叔叔 [shu1 shu5] /younger uncle/
     洗衣機 洗衣机 [xi3 yi1 ji1] /laundry machine/
     黑人 黑人 [hei1 ren2] /black person/an illegal/
+    中國人 中国人 [Zhong1 guo2 ren2] /a Chinese national/
     T恤 T恤 [T xu4] /tee/
     卡拉OK 卡拉OK [ka3 la1 O K] /karaoke/
     維生素 维生素 [wei2 sheng1 su4] /vitamin/
@@ -93,6 +94,7 @@ const ROWS = [
     ranked('negro', 16000, 'n. 黑人'),
     ranked('markedword', 900, 'n. 黑人, 外乡客', { definition: 'n. (ethnic slur) a name for a people', tag: 'gre' }),
     ranked('unmarkedword', 30000, 'n. 黑人'),
+    ranked('Chinese', 1100, 'n. 中文, 中国人'),
     ranked('ass', 4200, 'n. 驴, 屁股'),
     ranked('bottom', 1500, 'n. 底部, 屁股'),
     ranked('cock', 9000, 'n. 公鸡'),
@@ -131,7 +133,8 @@ describe('Chinese input', () => {
         ['a compound is found word by word', '工作描述', ['job description']],
         ['also with a letter in it', '维生素C', ['vitamin C']],
         ['slurs are left out, marked or not', '黑人', ['black person']],
-        ['also for other words', '外乡客', []],
+        ['but the plain word for a people stays', '中国人', ['Chinese']],
+        ['a marked slur is left out for any word', '外乡客', []],
         ['a word with a coarse sense is not offered for it', '屁股', ['bottom']],
         ['but for its main sense', '驴', ['ass']],
         ['as the bird is', '公鸡', ['cock']],
@@ -187,6 +190,7 @@ describe('input with English in it', () => {
         ['give up/ɡɪv ʌp/放弃', ['give up', 'abandon', 'desert']],
         ['reluctent 不愿意的', ['unwilling', 'reluctant']],
         ['ubiquitous adj. 鲸', ['ubiquitous']],
+        ['give up sth. 放弃某物', ['give up', 'abandon', 'desert']],
         ['t 恤', ['T-shirt']],
         ['卡拉OK', ['karaoke']],
     ])('%j lists %j', async (query, words) => {

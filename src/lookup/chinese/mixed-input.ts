@@ -12,9 +12,13 @@ export type MixedInput = {
 };
 
 /** A phonetic, a field or a part of speech: /əˈbændən/, [医], "vt.". */
-const LABELS = /\/[^/\u3400-\u9fff]+\/|\[[^\]]*\](?=.*[\u3400-\u9fff])|\b(?:n|v[ti]?|a|ad[jv]?|prep|pron|conj|num|int)\.(?![a-z.])/g;
-/** It has two letters or more. A single letter is always part of a Chinese word: X射线. */
-const ENGLISH = /[a-z\u00e0-\u00ff][a-z\u00e0-\u00ff'-]*(?: [a-z\u00e0-\u00ff'-]+)*[a-z\u00e0-\u00ff](?: [a-z]\b)?/g;
+const LABELS =
+    /\/[^/\u3400-\u9fff]+\/|\[[^\]]*\](?=.*[\u3400-\u9fff])|\b(?:n|v[ti]?|a|ad[jv]?|prep|pron|conj|num|int)\.(?![a-z.])/g;
+const LETTER = 'a-z\u00e0-\u00ff';
+/** A single letter counts only at the start, before a space. Elsewhere it is part of a Chinese word: 维生素C. */
+const ENGLISH = new RegExp(`[${LETTER}][${LETTER}' -]*[${LETTER}]|^[a-z](?= )`, 'g');
+/** Textbooks end phrases with a placeholder that headwords lack: "take care of sb." */
+const PLACEHOLDER = / (?:doing |do )?(?:sb|sth)$/;
 const LIST_NUMBER = /^\d+[.、)] *(?!\d)/;
 const MARKS_AROUND = /^[^a-z0-9\u3007\u3400-\u9fff\ud800-\udfff]+|[^a-z0-9\u3007\u3400-\u9fff\ud800-\udfff]+$/g;
 
@@ -26,5 +30,9 @@ function asTerm(text: string): string {
 export function readMixedInput(query: string): MixedInput {
     const unlabelled = query.replace(LIST_NUMBER, '').replace(LABELS, ',');
     const text = hasChinese(unlabelled) ? unlabelled : query;
-    return { term: asTerm(text), english: text.match(ENGLISH)?.[0] ?? null, gloss: asTerm(text.replace(ENGLISH, ',')) };
+    return {
+        term: asTerm(text),
+        english: text.match(ENGLISH)?.[0].replace(PLACEHOLDER, '') ?? null,
+        gloss: asTerm(text.replace(ENGLISH, ',')),
+    };
 }

@@ -53,7 +53,10 @@ test('a character that is also a simplified one is converted only in the words t
     expect(words).toEqual(['干杯', '乾坤', '乾']);
 });
 
-test('text is divided into the fewest and most even words', async () => {
-    const entries = ['研究', '研究生', '生命', '命'].map((word) => `${word} ${word} [a1] /a meaning/`).join('\n');
-    expect((await read(entries, '研究生命')).inside.map(({ word }) => word)).toEqual(['研究', '生命']);
+test.each([
+    ['研究生命', ['研究', '生命']],
+    ['遇到了', ['遇到']],
+])('%s is divided into the fewest and most even words, apart from grammar words', async (text, words) => {
+    const entries = '研究 研究生 生命 命 遇 遇到 到了 了'.split(' ').map((word) => `${word} ${word} [a1] /a meaning/`);
+    expect((await read(entries.join('\n'), text)).inside.map(({ word }) => word)).toEqual(words);
 });

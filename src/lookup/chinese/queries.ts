@@ -24,8 +24,8 @@ export type Queries = {
 const MAX_WORDS_INSIDE = 6;
 
 const DEGREE_WORDS = ['很', '太', '挺', '非常', '十分'];
-/** Words of degree, aspect and mood. Beside another word, they are not what the user wants translated. */
-const GRAMMAR_WORDS = new Set([...DEGREE_WORDS, ...'了着著过的地得们吗呢吧啊呀']);
+/** Words of degree, aspect and mood, and placeholders. Beside another word, they are not what the user wants translated. */
+const GRAMMAR_WORDS = new Set([...DEGREE_WORDS, '某人', '某事', '某物', ...'了着著过的地得们吗呢吧啊呀']);
 
 const CONVERSIONS = `
     SELECT written AS key, simplified AS value FROM json_each(?) wanted
@@ -72,7 +72,9 @@ function toQueries(text: string, known: Map<string, string>): Queries {
     const whole: Query = { word, ending, terms: termsOf(word) };
     // Of 对…感兴趣, only 感兴趣 is worth translating alone.
     const pieces =
-        whole.terms.length > 0 ? [] : segment(text.includes('...') ? mainPiece(piecesOf(text)) : text, known);
+        whole.terms.length > 0
+            ? []
+            : segment(text.includes('...') ? mainPiece(piecesOf(text)) : text, known, GRAMMAR_WORDS);
     const inside = contentWords(pieces, known).map((piece): Query => {
         const place = pieces.indexOf(piece);
         const terms = termsOf(piece);

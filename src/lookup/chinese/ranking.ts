@@ -1,9 +1,8 @@
 import type { Candidate, Found } from '@/lookup/chinese/candidates';
 import { type Evidence, evidenceOf, weigh } from '@/lookup/chinese/evidence';
+import { isOfferable } from '@/lookup/chinese/offerable';
 import type { Query } from '@/lookup/chinese/queries';
 import { withoutRepeats } from '@/lookup/chinese/repeats';
-import { isOffensive } from '@/lookup/offensive';
-import { hasAmbiguousWord } from '@/lookup/offensive-words';
 import { MAX_ROWS } from '@/lookup/rows';
 
 // Puts the candidates in order, and leaves out those that should not be offered.
@@ -14,30 +13,6 @@ type Scored = { candidate: Candidate; query: Query; evidence: Evidence; tier: nu
 const MAX_SHORTFALL = 7;
 /** Enough to fill a list after the repeats have gone. */
 const MAX_CONSIDERED = 26;
-
-const NAMES_PEOPLE = /.[人佬族裔]$|鬼子?$|同性恋/;
-
-/**
- * ECDICT's lesser words for a group of people are mostly slurs that nothing marks. These are safe: what CC-CEDICT
- * gives, an exam word's leading sense, and the words of a list without ranks.
- */
-function isSafeForPeople({ entry, sense, gloss }: Candidate): boolean {
-    if (!sense) {
-        return gloss?.meaningPlace === 0;
-    }
-    return !!gloss || (entry.rank === null ? entry.isCore > 0 : !!entry.tag && sense.place === 0 && !sense.ending);
-}
-
-/** Whether the word may be offered for the query, as far as slurs and obscenities go. */
-export function isOfferable(candidate: Candidate, query: Query): boolean {
-    const { entry, sense } = candidate;
-    if (query.terms.length > 0 && NAMES_PEOPLE.test(query.word) && !isSafeForPeople(candidate)) {
-        return false;
-    }
-    // "ass" is offered for 驴, and not for 屁股.
-    const isMainSense = sense?.linePlace === 0 && sense.place === 0;
-    return !isOffensive(entry) && (isMainSense || !hasAmbiguousWord(entry.word));
-}
 
 /** The asked part of speech comes first, and within it the words on which both dictionaries agree. */
 function scoreOf(candidate: Candidate, query: Query): Scored {

@@ -19,9 +19,9 @@ export function possibleWords(text: string): string[] {
 
 /**
  * The text as known words and leftover characters. It takes the fewest pieces and then the most even ones:
- * 研究生命 is 研究 and 生命, not 研究生 and 命.
+ * 研究生命 is 研究 and 生命, not 研究生 and 命. It costs nothing extra to leave one of `standAlone` on its own.
  */
-export function segment(text: string, known: ReadonlyMap<string, unknown>): string[] {
+export function segment(text: string, known: ReadonlyMap<string, unknown>, standAlone?: ReadonlySet<string>): string[] {
     if (known.has(text)) {
         return [text];
     }
@@ -33,8 +33,8 @@ export function segment(text: string, known: ReadonlyMap<string, unknown>): stri
         for (let start = end - 1; start >= Math.max(0, end - MAX_WORD_CHARACTERS); start--) {
             piece = characters[start] + piece;
             const length = end - start;
-            const cost = best[start].cost + 1 + 1 / length;
-            if (length === 1 || (known.has(piece) && cost <= best[end].cost)) {
+            const cost = best[start].cost + 1 + (standAlone?.has(piece) ? 0 : 1 / length);
+            if (length === 1 || (known.has(piece) && cost < best[end].cost)) {
                 best[end] = { cost, pieces: [...best[start].pieces, piece] };
             }
         }
