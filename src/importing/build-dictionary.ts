@@ -26,12 +26,13 @@ const HAS_CHINESE_GLOB = '*[\u3400-\u9fff\u3007\u{20000}-\u{3ffff}]*';
 /** A number is no meaning, and a spreadsheet that can't save Chinese writes a question mark for each character. */
 const FIND_A_MEANING = `
     SELECT 1 FROM stardict
-    WHERE translation GLOB '${HAS_CHINESE_GLOB}' OR trim(definition) <> '' OR (translation GLOB '*[^0-9 .,+-]*' AND NOT instr(translation, '?'))
+    WHERE translation GLOB '${HAS_CHINESE_GLOB}' OR trim(definition) <> ''
+        OR (translation GLOB '*[^0-9 .,+-]*' AND NOT instr(translation, '?'))
     LIMIT 1`;
 
 const COUNT_UNTRANSLATED = `SELECT count(*) AS untranslated FROM stardict WHERE (translation GLOB '${HAS_CHINESE_GLOB}') IS NOT TRUE`;
 
-export type Counts = Pick<ImportSummary, 'entries' | 'untranslated' | 'merged'>;
+type Counts = Pick<ImportSummary, 'entries' | 'untranslated' | 'merged'>;
 
 /** Fails if the loaded rows would make a dictionary with nothing to look up. */
 async function refuseEmpty(db: SqlDatabase, rows: number, format: ImportFormat, tally: Tally): Promise<void> {

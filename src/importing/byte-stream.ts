@@ -4,6 +4,9 @@ import type { ByteReader, PickedFile } from '@/models/files';
 
 // Reads a picked file piece by piece.
 
+/** One piece of CSV is one step of work on the JavaScript thread. */
+export const PIECE_BYTES = 128 * 1024;
+
 /** Gives the next piece, never an empty one, or null at the end. */
 export type ByteStream = () => Promise<Uint8Array | null>;
 

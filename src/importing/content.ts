@@ -1,4 +1,4 @@
-import { gather, rewound, streamRange, type ByteStream } from '@/importing/byte-stream';
+import { gather, PIECE_BYTES, rewound, streamRange, type ByteStream } from '@/importing/byte-stream';
 import { HEAD_BYTES } from '@/importing/csv/head';
 import { fileTypeOf } from '@/importing/file-type';
 import { ImportError } from '@/importing/import-error';
@@ -8,9 +8,6 @@ import type { ByteReader, PickedFile } from '@/models/files';
 import type { ImportFormat } from '@/models/import';
 
 // Works out what a picked file holds, from its first bytes, and opens that as a stream.
-
-/** One piece of CSV is one step of work on the JavaScript thread. */
-const PIECE_BYTES = 128 * 1024;
 
 export type Content = {
     format: ImportFormat;

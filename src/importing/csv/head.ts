@@ -11,8 +11,7 @@ import type { CsvEncoding } from '@/models/import';
 /** The header must be within this much of the file. */
 export const HEAD_BYTES = 32 * 1024;
 
-/** Meanings are full of commas and semicolons but seldom hold a tab, so a tab wins a tie. */
-const SEPARATORS = ['\t', ',', ';'];
+const SEPARATORS = [',', ';', '\t'];
 
 export type Table = { separator: string; rows: string[][] };
 
@@ -39,19 +38,24 @@ function tableWith(separator: string, text: string): Table {
     return { separator, rows };
 }
 
-/** Each counts the rows that speak for a separator. A later one only settles a tie. */
-const SIGNS: ((cells: string[]) => boolean)[] = [
-    isHeader,
-    (cells) => cells.some(hasChinese) && cells.some(isEnglishWord),
-    (cells) => cells.length > 1,
-];
+const holdsEntry = (cells: string[]): boolean => cells.some(hasChinese) && cells.some(isEnglishWord);
 
 /** The text's rows, with the separator that gives a header or, failing that, the most entries. */
 export function tableOf(text: string): Table {
-    let tables = SEPARATORS.map((separator) => tableWith(separator, text));
-    for (const sign of SIGNS) {
-        const counts = tables.map(({ rows }) => (tables.length > 1 ? rows.filter(sign).length : 0));
-        tables = tables.filter((_, at) => counts[at] === Math.max(...counts));
+    const tables: Table[] = [];
+    for (const separator of SEPARATORS) {
+        const table = tableWith(separator, text);
+        if (table.rows.some(isHeader)) {
+            return table;
+        }
+        tables.push(table);
     }
-    return tables[0];
+    const ranked = tables.map((table) => ({
+        table,
+        entries: table.rows.filter(holdsEntry).length,
+        splitRows: table.rows.filter((cells) => cells.length > 1).length,
+        // Meanings are full of commas and semicolons but seldom hold a tab, so a tab wins a tie.
+        isTab: Number(table.separator === '\t'),
+    }));
+    return ranked.sort((a, b) => b.entries - a.entries || b.splitRows - a.splitRows || b.isTab - a.isTab)[0].table;
 }

@@ -25,6 +25,7 @@ const UNRANKED = `iif(form & ${ZERO_RANKS}, 0, NULL)`;
 
 const VALUES = {
     word: 'substr(name, gap + 1)',
+    // A space straight after the digit means that the word brought no key.
     sw: `iif(gap = 2, lower(replace(replace(substr(name, 3), ' ', ''), '-', '')), substr(name, 3, gap - 3))`,
     translation: inTexts(0, 'cells'),
     phonetic: inTexts(1),
@@ -40,7 +41,7 @@ const VALUES = {
     oxford: inFull(10),
 };
 
-/** Inserts one object of rows. OFFSET keeps SQLite from merging the subquery, which would repeat it for each column. */
+/** Inserts one object of rows. OFFSET keeps SQLite from repeating the subquery's work for each column. */
 export const INSERT_ROWS = `
     INSERT INTO stardict (${Object.keys(VALUES).join(', ')})
     SELECT ${Object.values(VALUES).join(', ')}
@@ -132,6 +133,6 @@ export function membersOf(pending: PendingRows, start: number, end: number): str
         const index = unusual[at];
         items[index * 3] = `${(items[index * 3] as string)[0]}=${key} ${words[index]}`;
     });
-    // No value is an empty string, and inside a string a quote always follows a backslash.
+    // This text can only be a row's middle item: no value is an empty string, and quotes in a string are escaped.
     return JSON.stringify(items).slice(1, -1).replaceAll(',"",', ':');
 }

@@ -1,7 +1,7 @@
 import { buf as crc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
-import { streamRange, type ByteStream } from '@/importing/byte-stream';
+import { PIECE_BYTES, streamRange, type ByteStream } from '@/importing/byte-stream';
 import { ImportError } from '@/importing/import-error';
 import type { ZipMember } from '@/importing/zip/directory';
 import type { ByteReader } from '@/models/files';
@@ -13,7 +13,12 @@ const PACKED_PIECE_BYTES = 32 * 1024;
 
 function inflated(packed: ByteStream): ByteStream {
     const ready: Uint8Array[] = [];
-    const inflater = new Inflate((piece) => void (piece.length > 0 && ready.push(piece)));
+    const inflater = new Inflate((piece) => {
+        // Repetitive text unpacks a thousandfold, and is handed on no faster than a plain file would be.
+        for (let start = 0; start < piece.length; start += PIECE_BYTES) {
+            ready.push(piece.subarray(start, start + PIECE_BYTES));
+        }
+    });
     let ended = false;
     return async () => {
         while (ready.length === 0 && !ended) {
