@@ -87,7 +87,7 @@ describe('an entry', () => {
     test('names the word that it is a form of', async () => {
         await launch();
         await openEntry('went');
-        await press('past of go');
+        await press(/^past of go/);
         await expectEntry('go');
     });
 

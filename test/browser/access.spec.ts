@@ -30,15 +30,15 @@ const spilledText = (page) =>
             .filter((element) => element.checkVisibility() && element.tagName !== 'INPUT')
             .filter((element) => {
                 const box = element.getBoundingClientRect();
-                const room = element.parentElement.getBoundingClientRect();
+                const parent = element.parentElement.getBoundingClientRect();
                 const isCut =
                     element.scrollWidth > element.clientWidth + 1 &&
                     getComputedStyle(element).textOverflow !== 'ellipsis';
                 return (
                     isCut ||
                     box.left < 0 ||
-                    box.right > Math.min(room.right + 1, innerWidth) ||
-                    box.bottom > room.bottom + 1
+                    box.right > Math.min(parent.right + 1, innerWidth) ||
+                    box.bottom > parent.bottom + 1
                 );
             })
             .map((element) => element.textContent),

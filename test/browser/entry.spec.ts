@@ -59,7 +59,7 @@ test('the header takes the word once it has scrolled away', async ({ page }) => 
 test("an inflected form shows its base's marks, and leads to it", async ({ page }) => {
     await openEntry(page, 'encountered');
     await expect(shown(page, 'base-card')).toContainText(/encounter.*遭遇.*Collins.*CET-4/);
-    await button(page, 'past or past participle of encounter').tap();
+    await button(page, /^past or past participle of encounter/).tap();
     await expect(shown(page, 'headword')).toHaveText('encounter');
 });
 

@@ -68,13 +68,21 @@ test('suggestions do not disturb a pinyin composition', async ({ page }) => {
             selectionStart: letters.length,
             selectionEnd: letters.length,
         });
-    await compose('a ban');
+    await compose('a ban don');
     await expect(shown(page, 'suggestion').first()).toContainText('abandon');
     await compose('fang qi');
     await keyboard.send('Input.insertText', { text: '放弃' });
     await expect(shown(page, 'query-input')).toHaveValue('放弃');
+    await expect(shown(page, 'chinese-term')).toContainText(/fàng ?qì/);
+    await expect(shown(page, 'matching-sense').first()).toHaveText('放弃');
+
+    await compose('le');
+    await keyboard.send('Input.insertText', { text: '了' });
+    await expect(shown(page, 'query-input')).toHaveValue('放弃了');
+    await expect(shown(page, 'query-input')).toBeFocused();
+    await expect(shown(page, 'recent-chip')).toHaveCount(0);
     await page.keyboard.press('Enter');
-    await expect(shown(page, 'result-row').filter({ hasText: /^abandon[^a-z]*v/ })).toBeVisible();
+    await expect(shown(page, 'recent-chip')).toHaveText(['放弃了']);
 });
 
 test('Back returns to the list where it was scrolled to', async ({ page }) => {

@@ -28,7 +28,7 @@ function BaseCard({ base, onOpen }: BaseProps): ReactNode {
         <RowGroup testID="base-card">
             <Pressable
                 role="button"
-                aria-label={relation}
+                aria-label={phonetic ? `${relation} /${phonetic}/` : relation}
                 onPress={() => onOpen(word)}
                 className="min-h-11 flex-row items-center gap-1 py-2.5 pr-2 pl-3.5 active:bg-line"
             >
