@@ -10,8 +10,15 @@ import type { SqlDatabase } from '@/models/sql';
 /** 的 after a word asks for an adjective, and 地 for an adverb. */
 export type Ending = '' | '的' | '地';
 
-/** A word to translate, in simplified characters. `terms` is empty when CC-CEDICT lacks it. */
-export type Query = { word: string; ending: Ending; terms: ChineseTerm[] };
+export type Query = {
+    /** In simplified characters, without its ending. */
+    word: string;
+    ending: Ending;
+    /** Empty when CC-CEDICT lacks the word. */
+    terms: ChineseTerm[];
+    /** Whether it is one of several words in a text, so that only its few best translations are wanted. */
+    brief: boolean;
+};
 
 export type Queries = {
     whole: Query;
@@ -69,22 +76,23 @@ function toQueries(text: string, known: Map<string, string>): Queries {
     // In a word that CC-CEDICT has, such as 目的地, the last character is no ending.
     const ending = known.has(text) || text.length === 1 ? '' : endingOf(text[text.length - 1]);
     const word = ending ? text.slice(0, -1) : text;
-    const whole: Query = { word, ending, terms: termsOf(word) };
+    const whole: Query = { word, ending, terms: termsOf(word), brief: false };
     // Of 对…感兴趣, only 感兴趣 is worth translating alone.
     const pieces =
         whole.terms.length > 0
             ? []
             : segment(text.includes('...') ? mainPiece(piecesOf(text)) : text, known, GRAMMAR_WORDS);
-    const inside = contentWords(pieces, known).map((piece): Query => {
+    const words = contentWords(pieces, known);
+    const isOneWord = words.length <= 1 && pieces.filter((piece) => !GRAMMAR_WORDS.has(piece)).length <= 1;
+    const inside = words.map((piece): Query => {
         const place = pieces.indexOf(piece);
         const terms = termsOf(piece);
         // 的 after a noun in a longer text is "of", so only the last word takes it as an ending.
         const next = endingOf(pieces[place + 1]);
         const own = next === '地' || place + 2 === pieces.length ? next : '';
         const isGraded = DEGREE_WORDS.includes(pieces[place - 1]) && !isVerb(terms);
-        return { word: piece, ending: own || (isGraded ? '的' : ''), terms };
+        return { word: piece, ending: own || (isGraded ? '的' : ''), terms, brief: !isOneWord };
     });
-    const isOneWord = inside.length <= 1 && pieces.filter((piece) => !GRAMMAR_WORDS.has(piece)).length <= 1;
     return { whole, inside, isOneWord };
 }
 
