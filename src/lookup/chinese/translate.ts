@@ -30,7 +30,9 @@ export async function translateWords(found: Found[], db: SqlDatabase | null): Pr
     const [whole, ...inside] = found.map(({ query }) => query);
     const [ofWhole, ...ofWords] = found.map((one) => rankCandidates([one]));
     const compounds = db ? await findCompounds(db, whole.word, ofWords) : [];
-    const rows = [...ofWhole.map(toChineseRow), ...compounds.map(withoutMatch)];
+    // A compound that also has the text as a sense is the surest. Its repeats go when the list is cut.
+    const confirmed = ofWhole.filter(({ entry }) => compounds.some(({ word }) => word === entry.word));
+    const rows = [...[...confirmed, ...ofWhole].map(toChineseRow), ...compounds.map(withoutMatch)];
     if (rows.length === 0) {
         return { rows: inTurns(ofWords).map(toChineseRow), terms: inside.map(briefTerm) };
     }
