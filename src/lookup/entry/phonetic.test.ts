@@ -13,9 +13,10 @@ test.each([
     ['commas between pronunciations', "'tɔl,weɪ,'təu-, ,tɔ-,,te-,-wi", 'ˈtɔlˌweɪ; ˈtəu-; ˌtɔ-; ˌte-; -wi'],
     ['a comma before a variant of the start', ",saiz'mɔtik,sais-", 'ˌsaizˈmɔtik; sais-'],
     ['the lost sign for American', "si'teinjəsly; (?@) saim-", 'siˈteinjəsli; saim-'],
-    ['j for the vowel of "foot"', "'fjtbɔ:l; kəjl; majθ; 'vɔljjm; jes", 'ˈfutbɔːl; kəul; mauθ; ˈvɔljum; jes'],
+    ['j for the vowel of "foot"', "'fjtbɔ:l; kəjl; 'pajə; 'vɔljjm; jes", 'ˈfutbɔːl; kəul; ˈpauə; ˈvɔljum; jes'],
     ['a lost letter', ",paiərə?'klæstik", 'ˌpaiərəuˈklæstik'],
     ['doubled and misplaced marks', "..ri':''ɔ:də(r", 'ˌriːˈɔːdə(r)'],
+    ['a space after a stress mark', ", fai' ben", 'ˌfaiˈben'],
     ['nothing in real IPA', 'ˈwɔː.tər; ˈtajm', 'ˈwɔː.tər; ˈtajm'],
 ])('mends %s', (_, stored, shown) => {
     expect(toIpa('word', stored)).toBe(shown);

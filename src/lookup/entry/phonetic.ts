@@ -28,7 +28,7 @@ const LETTERS: Rule[] = [
 /** Text with IPA's own stress marks is spared these, since a dot there parts syllables and "aj" may be meant. */
 const ASCII_NOTATION: Rule[] = [
     // One source has "j" for the vowel of "foot", which shows where no vowel follows it.
-    [/j(?![aeiouyæɑɒɔəɚɛɜɝɪʊʌj(])|(ə)j(?=[əi])/g, '$1u'],
+    [/j(?![aeiouyæɑɒɔəɚɛɜɝɪʊʌj(])|([aɑə])j(?=[əi])/g, '$1u'],
     [/jj/g, 'ju'],
     [/\.(?=[^ ])/g, ','],
 ];
@@ -36,21 +36,27 @@ const ASCII_NOTATION: Rule[] = [
 /** A comma is a secondary stress, except where it parts two pronunciations. */
 const MARKS: Rule[] = [
     [/['’´ˊʹ]+/g, 'ˈ'],
-    [/^ ?ˈ?,+/, 'ˌ'],
+    [/^ ?ˈ?,+ ?(?!ˈ)/, 'ˌ'],
     [/[.,] |,(?=[-ˈˌ,]|$)/g, ';'],
     [/^([^; ]*ˈ[^; ]*),(?=[^,; ]+-(?:;|$))/, '$1;'],
     [/ *;[; ]*/g, '; '],
     [/,/g, 'ˌ'],
     [/ˈːˈ?/g, 'ːˈ'],
+    [/[ˈˌ]*([ˈˌ]) ?/g, '$1'],
     [/^[; ]+|[;ˈˌ ]+$/g, ''],
 ];
+
+const RULES = {
+    forIpa: [...DEBRIS, ...LETTERS, ...MARKS],
+    forAscii: [...DEBRIS, ...LETTERS, ...ASCII_NOTATION, ...MARKS],
+};
 
 /** The phonetic in IPA without its slashes, or null. A bare ending such as "-kli" tells nothing, except of a suffix. */
 export function toIpa(word: string, phonetic: string | null): string | null {
     if (!phonetic) {
         return null;
     }
-    const rules = [...DEBRIS, ...LETTERS, ...(/[ˈˌ]/.test(phonetic) ? [] : ASCII_NOTATION), ...MARKS];
+    const rules = /[ˈˌ]/.test(phonetic) ? RULES.forIpa : RULES.forAscii;
     const ipa = rules.reduce((text, [pattern, replacement]) => text.replace(pattern, replacement), phonetic);
     return ipa === '' || (ipa.startsWith('-') && !word.startsWith('-')) ? null : ipa;
 }

@@ -1,5 +1,5 @@
 import { RARE_RANK } from '@/dictionary-file/ranks';
-import type { Base } from '@/lookup/entry/base-forms';
+import { regularBases } from '@/lookup/deinflection';
 import type { BasePlacement } from '@/models/entry-detail';
 
 // Where a base stands on the entry of one of its forms.
@@ -16,7 +16,7 @@ function farOutranks({ rank }: Ranked, other: Ranked): boolean {
 }
 
 /** `asked` is the entry's word as the user wrote it, and `likeliest` is its most frequent base. */
-export function placeBase(base: Base, entry: Ranked, asked: string, likeliest: Ranked): BasePlacement {
+export function placeBase(base: Ranked, entry: Ranked, asked: string, likeliest: Ranked): BasePlacement {
     if (farOutranks(entry, base) || farOutranks(likeliest, base)) {
         return 'footnote';
     }
@@ -24,10 +24,11 @@ export function placeBase(base: Base, entry: Ranked, asked: string, likeliest: R
     if (entry.word !== entry.word.toLowerCase() && base.word === base.word.toLowerCase()) {
         return asked === entry.word ? 'after' : 'before';
     }
-    // A phrase has no rank to tell by, but its plural is often a term of its own: "human rights".
-    if (entry.word.includes(' ') && base.kinds.includes('plural')) {
+    // A phrase has no rank to tell by, and is often a term of its own: "human rights", "skewed distribution".
+    if (entry.word.includes(' ')) {
         return 'after';
     }
-    const isWordInItsOwnRight = entry.rank !== null && entry.rank <= RARE_RANK && !farOutranks(base, entry);
-    return isWordInItsOwnRight ? 'after' : 'before';
+    // "saw" is mostly a form of "see", whereas a regular form that is ranked has its own meaning: "willing".
+    const isMostlyForm = farOutranks(base, entry) && !regularBases(entry.word).includes(base.word);
+    return entry.rank !== null && entry.rank <= RARE_RANK && !isMostlyForm ? 'after' : 'before';
 }
