@@ -27,7 +27,7 @@ import { openSqlite } from '../node/sqlite';
 /** The learners' list counts twice: it is half as long, and they are the app's users. */
 const LISTS = [COMMON_MISSPELLINGS, LEARNER_MISSPELLINGS, LEARNER_MISSPELLINGS];
 /** Each weight in turn moves by each of these for as long as that helps. */
-const STEPS = [8, 4, 2];
+const STEPS = [8, 4, 4, 2, 2];
 /** Costs are in tenths of a natural logarithm. */
 const COST_PER_NAT = 10;
 /** The chance granted to any answer, so that one hopeless line of a list can't pull the weights. */

@@ -23,10 +23,10 @@ const ROWS = [
     row('Past.', 0, '', { translation: '[医] 菌名' }),
     row('Hal', 0, '', { translation: 'n. 人名' }),
     row('shit', 3000),
-    ...'their an in it up people most past government header parse skim follow fellow nation action front shirt'
+    ...'their an in it up people most past government header parse skim follow fellow nation action front shirt id by allot'
         .split(' ')
         .map((word, place) => row(word, 30 + place * 40)),
-    ...unranked('taught|occurred|potatoes|belts|gave|rave it up|in front|infront|well-known'),
+    ...unranked('taught|occurred|potatoes|belts|gave|rave it up|in front|infront|a lot|alot|well-known'),
 ];
 
 let sources;
@@ -49,6 +49,7 @@ describe.each([
             ['govern-\nment[3]', ['government']],
             ['well-\nknown[3]', ['well-known']],
             ['parseTableHeader', ['parse', 'table', 'header']],
+            ['parseTableById', ['parse', 'table', 'id']],
             ['21st', []],
         ],
     ],
@@ -106,6 +107,7 @@ test.each([
     ['abandonned', 'abandoned'],
     ['cassowarry', 'cassowary'],
     ['look forwrd to', 'look forward to'],
+    ['looked forwrd to', 'look forward to'],
     ['well-knwon', 'well-known'],
     ['took', 'take'],
     ['teached', 'taught'],
@@ -123,6 +125,7 @@ test.each([
     ['occured', 'occurred'],
     ['potatos', 'potatoes'],
     ['infront', 'in front'],
+    ['alot', 'a lot'],
 ])('the headword %j opens, offers %j, and does not lead with a base', async (query, word) => {
     const { entry, guesses } = await lookUp(sources, query);
     expect([entry.word, guesses[0]]).toEqual([query, { word, gloss: 'n. 词' }]);

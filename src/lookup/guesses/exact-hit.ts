@@ -1,6 +1,6 @@
-import { withoutFiller } from '@/lookup/filler';
 import type { Match } from '@/lookup/matches';
 import { findPhrasesIn } from '@/lookup/phrases/find-phrases-in';
+import { classOf, type WordClass } from '@/lookup/phrases/word-classes';
 import { correctHeadword, isDoubtful } from '@/lookup/spelling/doubtful-headwords';
 import { findHitCandidates } from '@/lookup/spelling/hit-candidates';
 import type { LookupSources } from '@/models/lookup';
@@ -16,6 +16,13 @@ function withoutFullStop(hit: Match, sameKey: string[]): string[] {
     return hit.marked ? [] : sameKey.filter((word) => word === bare);
 }
 
+const PERSONAL: WordClass[] = ['pronoun', 'possessive', 'reflexive', 'subject'];
+
+/** "pick it up" may be a use of another phrase, whereas "pick sb up" and "angle of advance" are meant as they stand. */
+function readsAsRunningText(phrase: string): boolean {
+    return phrase.split(' ').some((word) => PERSONAL.includes(classOf(word)) && !/^(?:one|sb|some)/.test(word));
+}
+
 /** The headwords to offer, in one statement at most. `sameKey` are the headwords with the hit's strip key. */
 export async function guessOnHit(
     sources: LookupSources,
@@ -27,8 +34,6 @@ export async function guessOnHit(
         const words = correctHeadword(hit, await findHitCandidates(sources.dictionary, hit.sw, sameKey));
         return { words, isMisspelt: words.length > 0 };
     }
-    const tokens = hit.word.split(' ');
-    const isRunningText = withoutFiller(tokens).length < tokens.length;
-    const phrases = isRunningText ? await findPhrasesIn(sources, hit.word) : [];
+    const phrases = readsAsRunningText(hit.word) ? await findPhrasesIn(sources, hit.word) : [];
     return { words: [...withoutFullStop(hit, sameKey), ...phrases.map(({ word }) => word)], isMisspelt: false };
 }

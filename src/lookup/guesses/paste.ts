@@ -6,8 +6,8 @@ import { unaccent } from '@/dictionary-file/keys';
 const NUMBER_ENDING = /(\b\d+)(?:st|nd|rd|th|'?s)\b/g;
 /** A hyphen at the end of a line, whose line break has become a space. */
 const LINE_END_HYPHEN = /([a-z])- (?=[a-z])/g;
-/** Where a capital starts a new word: "parse|Http|Header" and "XML|Parser", but not "Mc|Donald" or "i|Phone". */
-const INNER_CAPITAL = /([a-z]{2}(?=[A-Z][A-Za-z])|[A-Z]{2}(?=[A-Z][a-z]{2}))/g;
+/** Where a capital starts a new word: "parse|Http|Header" and "XML|Parser", but not "i|Phone". */
+const INNER_CAPITAL = /([A-Za-z][a-z](?=[A-Z][A-Za-z])|[A-Z]{2}(?=[A-Z][a-z]{2}))/g;
 /** From the first letter to the last. */
 const FIRST_TO_LAST_LETTER = /[a-z](?:.*[a-z])?/;
 

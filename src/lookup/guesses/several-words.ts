@@ -30,6 +30,23 @@ async function correctText(
     return isSpeltRight ? {} : correctUnknownWord(sources.dictionary, text, unknown);
 }
 
+/** The phrases that the text has only once its misspelt word is corrected: "looked forwrd to". */
+async function phrasesAfter(
+    sources: LookupSources,
+    text: string,
+    misspelt: string,
+    { phrase, word }: TextCorrections,
+): Promise<string[]> {
+    if (phrase || !word || !text.includes(' ')) {
+        return [];
+    }
+    const found = await findPhrasesIn(
+        sources,
+        text.replace(WORD, (one) => (one === misspelt ? word : one)),
+    );
+    return found.map((row) => row.word).filter((one) => one.split(' ').includes(word));
+}
+
 /** Of too many words, keeps the first and the longest, which are the ones that a reader stumbles on. */
 function hardest(words: string[], count: number): string[] {
     const longest = words.slice(1).sort((a, b) => b.length - a.length);
@@ -71,10 +88,14 @@ export async function guessSeveralWords(
     const pieces = distinct(words.flatMap((word) => (headwords.headwordOf(word) ? word : partsOf(word))));
     const unknown = pieces.filter((piece) => !headwords.headwordOf(piece));
     const corrected = hasSameKey ? {} : await correctText(sources, text, unknown, found.length > 0);
-    // Beside a corrected phrase, those that were found had to pass over the misspelt word.
-    const phrases = distinct([corrected.phrase, ...found]);
-    const rest = notablePieces(corrected.phrase ? [] : pieces, phrases, headwords).map((piece) =>
-        piece === unknown[0] ? corrected.word : headwords.headwordOf(piece),
-    );
-    return offer(dictionary, [...phrases, ...hardest(distinct(rest), MAX_GUESSES - phrases.length)]);
+    // The phrases that were found had to pass over the misspelt word, so those with its correction come first.
+    const phrases = distinct([
+        corrected.phrase,
+        ...(await phrasesAfter(sources, text, unknown[0], corrected)),
+        ...found,
+    ]);
+    const rest = notablePieces(corrected.phrase ? [] : pieces, phrases, headwords)
+        .map((piece) => (piece === unknown[0] ? corrected.word : headwords.headwordOf(piece)))
+        .filter((word) => !phrases.some((phrase) => phrase.split(' ').includes(word ?? '')));
+    return offer(dictionary, [...phrases, ...hardest(distinct(rest), Math.max(MAX_GUESSES - phrases.length, 0))]);
 }

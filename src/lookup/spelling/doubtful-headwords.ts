@@ -12,6 +12,9 @@ import { WEIGHTS } from '@/lookup/spelling/weights';
 /** A first sense that is an abbreviation, has a field's label, or names a person or a place. */
 const SPECIALISED = /^\s*(?:abbr\.|\[|[^\n,;；]*(?:人名|地名|姓氏))/;
 
+/** Beside a correction that beats the headword, others are listed up to this much past its cost. */
+const MAX_COST_BEHIND_HEADWORD = 25;
+
 /** Whether a headword may be a mistake. Affixes, phrases, dots and capitals are typed on purpose. */
 export function isDoubtful({ word, sw, marked, corpusRank, frq, definition }: Match, typed: string): boolean {
     // The British corpus also ranks some misspellings, such as "mony".
@@ -33,6 +36,6 @@ export function correctHeadword(hit: Match, { candidates, rarity }: HitCandidate
         (hit.definition ? 0 : noDefinition) +
         (hit.phonetic && namedBases(hit.translation ?? '').length > 0 ? spokenForm : 0) +
         (SPECIALISED.test(hit.translation ?? '') ? specialised : 0);
-    const corrections = rankCorrections(hit.sw, candidates, weights);
+    const corrections = rankCorrections(hit.sw, candidates, weights, ownCost + MAX_COST_BEHIND_HEADWORD);
     return corrections[0]?.cost < ownCost ? corrections.map(({ word }) => word) : [];
 }

@@ -5,18 +5,18 @@ import type { EditCosts } from '@/lookup/spelling/weights';
 
 const VOWELS = 'aeiouy';
 const VOWEL_PAIR = /[aeiou]{2}/;
-const SOUND_ALIKES = 'ckq csz gj mn dt bp fv fp lr st ct xs xc uw vw gk bd'.split(' ');
+const CLOSE_VOWELS = 'ae ei iy ao ou'.split(' ');
+const SAME_SOUNDS = 'ckq csz gj mn xs xc'.split(' ');
+const SOUND_ALIKES = 'dt bp fv fp lr st ct uw vw gk bd'.split(' ');
 const KEYBOARD = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
 const CODES = 128;
 
 /** Each pair of letters whose keys touch, in one order. */
-const NEIGHBOUR_KEYS = new Set(
-    KEYBOARD.flatMap((letters, row) =>
-        [...letters].flatMap((letter, at) => {
-            const below = KEYBOARD[row + 1]?.slice(Math.max(at - 1, 0), at + 1) ?? '';
-            return [...(letters.charAt(at + 1) + below)].map((other) => letter + other);
-        }),
-    ),
+const NEIGHBOUR_KEYS = KEYBOARD.flatMap((letters, row) =>
+    [...letters].flatMap((letter, at) => {
+        const below = KEYBOARD[row + 1]?.slice(Math.max(at - 1, 0), at + 1) ?? '';
+        return [...(letters.charAt(at + 1) + below)].map((other) => letter + other);
+    }),
 );
 
 /** What it costs that the letter at this place of the typed word should not be there. */
@@ -27,11 +27,6 @@ function extraCost(typed: string, at: number, costs: EditCosts): number {
     }
     if (letter === 'e' && at === typed.length - 1) {
         return costs.extraFinalE;
-    }
-    const touches = (other?: string): boolean =>
-        NEIGHBOUR_KEYS.has(letter + other) || NEIGHBOUR_KEYS.has(other + letter);
-    if (touches(typed[at - 1]) || touches(typed[at + 1])) {
-        return costs.extraNeighbourKey;
     }
     return VOWELS.includes(letter) ? costs.extraVowel : costs.extra;
 }
@@ -49,20 +44,32 @@ function replacementCosts(costs: EditCosts): number[][] {
     };
     NEIGHBOUR_KEYS.forEach(([letter, other]) => relate(letter, other, costs.replacedNeighbourKey));
     SOUND_ALIKES.forEach((letters) => relate(letters, letters, costs.replacedSoundAlike));
+    SAME_SOUNDS.forEach((letters) => relate(letters, letters, costs.replacedSameSound));
     relate(VOWELS, VOWELS, costs.replacedVowel);
+    CLOSE_VOWELS.forEach((letters) => relate(letters, letters, costs.replacedCloseVowel));
     table.forEach((row, code) => (row[code] = 0));
     return table;
 }
 
-const replacementTables = new WeakMap<EditCosts, number[][]>();
+/** For each character code, the cost of its being left out. */
+function missingCosts(costs: EditCosts): number[] {
+    return Array.from({ length: CODES }, (_, code) => {
+        const letter = String.fromCharCode(code);
+        const vowel = letter === 'e' ? costs.missingE : costs.missingVowel;
+        return VOWELS.includes(letter) ? vowel : costs.missing;
+    });
+}
+
+const tablesByCosts = new WeakMap<EditCosts, { replacements: number[][]; missings: number[] }>();
 
 /**
  * Prepares to compare one typed strip key with many. The function it returns gives the cost of reaching a key,
  * or Infinity as soon as that must exceed `limit`.
  */
 export function editCostFrom(typed: string, costs: EditCosts): (key: string, limit: number) => number {
-    const table = replacementTables.get(costs) ?? replacementCosts(costs);
-    replacementTables.set(costs, table);
+    const tables = tablesByCosts.get(costs) ?? { replacements: replacementCosts(costs), missings: missingCosts(costs) };
+    tablesByCosts.set(costs, tables);
+    const { replacements, missings } = tables;
     const size = typed.length;
     const codes = [...typed].map((letter) => letter.charCodeAt(0));
     const extras = codes.map((_, at) => extraCost(typed, at, costs));
@@ -81,9 +88,8 @@ export function editCostFrom(typed: string, costs: EditCosts): (key: string, lim
         let lowestAbove = 0;
         for (let depth = 0; depth < key.length; depth++) {
             const code = key.charCodeAt(depth);
-            const replace = table[code];
-            const single = VOWELS.includes(key[depth]) ? costs.missingVowel : costs.missing;
-            const missing = code === previous ? costs.missingDouble : single;
+            const replace = replacements[code];
+            const missing = missings[code];
             const above = rows[depth];
             const row = (rows[depth + 1] ??= rows[0].slice());
             let cost = (row[0] = above[0] + missing);

@@ -12,14 +12,18 @@ import type { SqlDatabase } from '@/models/sql';
 const HEAD_LETTERS = 4;
 /** How many letters a sound-alike may have fewer or more than the typed word. */
 const LETTERS_APART = 2;
-const MAX_SOUND_ALIKES = 20;
+const MAX_SOUND_ALIKES = 10;
+/** A form that so frequent a word lists is taken as right. The data's misspelt forms hang on rarer words. */
+const TRUSTED_RARITY = 10_000;
 
+/** One edit leaves either the last letter alone, or all but the last two. */
 const NEAR_IN_SPELLING = `
     SELECT word, sw, rarity, rank FROM input, json_each(input.keys) edit CROSS JOIN dict_words ON sw = edit.value
     WHERE +rarity <= ${RARE_RANK}
     UNION ALL
     SELECT word, sw, rarity, rank FROM input CROSS JOIN dict_words ON sw >= head AND sw < head || '{'
-    WHERE +rarity <= ${RARE_RANK} AND abs(length(sw) - length(typed)) <= 1`;
+    WHERE +rarity <= ${RARE_RANK} AND abs(length(sw) - length(typed)) <= 1
+        AND (substr(sw, -1) = substr(typed, -1) OR instr(sw, substr(typed, 1, length(typed) - 2)) = 1)`;
 
 const SAME_SOUND = `
     SELECT word, sw, rarity, rank FROM input CROSS JOIN dict_phonetic_keys ON phonetic_key = sound
@@ -32,10 +36,13 @@ const OWN_RARITY = `
     WHERE +key = typed AND (rank IS NOT NULL
         OR EXISTS (SELECT 1 FROM dict_forms WHERE form = typed AND codes <> '${LEMMA_CODE}'))`;
 
+const unlessTrusted = (part: string): string => `iif(own.rarity <= ${TRUSTED_RARITY}, '[]', ${asJson(part)})`;
+
 const CANDIDATES = `
-    WITH input (typed, keys, head, sound, bases) AS (VALUES (?, ?, ?, ?, ?))
-    SELECT ${asJson(NEAR_IN_SPELLING)} AS near, ${asJson(SAME_SOUND)} AS alike, ${asJson(LISTED_FORMS)} AS listed,
-        (${OWN_RARITY}) AS rarity`;
+    WITH input (typed, keys, head, sound, bases) AS (VALUES (?, ?, ?, ?, ?)), own (rarity) AS (${OWN_RARITY})
+    SELECT ${unlessTrusted(NEAR_IN_SPELLING)} AS near, ${unlessTrusted(SAME_SOUND)} AS alike,
+        ${unlessTrusted(LISTED_FORMS)} AS listed, own.rarity
+    FROM own`;
 
 export type HitCandidates = {
     candidates: Candidate[];

@@ -31,6 +31,9 @@ export type Correction = { word: string; cost: number; isCore: boolean };
 
 /** The rows as candidates that are reached by edits. */
 export function byEdits(typed: string, rows: CandidateRow[]): Candidate[] {
+    if (rows.length === 0) {
+        return [];
+    }
     const [sound, ...sounds] = phoneticKeysOf([typed, ...rows.map(([, key]) => key)]);
     return rows.map((row, index) => ({ row, soundsAlike: sounds[index] === sound }));
 }
@@ -61,13 +64,21 @@ function wordCost(typed: string, { row, soundsAlike }: Candidate, weights: Weigh
         (word === key ? 0 : words.capitalOrMark) +
         (rarity === null || isRanked ? 0 : words.estimatedRarity) +
         (key[key.length - 1] === typed[typed.length - 1] ? 0 : words.otherLastLetter) +
+        (key.endsWith('s') === typed.endsWith('s') ? 0 : words.otherNumber) +
         (soundsAlike ? 0 : words.otherSound);
-    const isRunTogether = key === typed && isSeveralWords(word);
-    return isRunTogether ? Math.min(cost, words.sameLetters) : cost;
+    if (key !== typed || !isSeveralWords(word)) {
+        return cost;
+    }
+    return Math.min(cost, isFiller(word.split(' ')[0]) ? UNFITTED_COSTS.sameLettersAfterFiller : words.sameLetters);
 }
 
-/** The likeliest headwords for a typed strip key, best first. It is quickest when likely ones come early. */
-export function rankCorrections(typed: string, candidates: Candidate[], weights = WEIGHTS): Correction[] {
+/** The likeliest headwords for a typed strip key, best first, up to a cost. It is quickest when likely ones come early. */
+export function rankCorrections(
+    typed: string,
+    candidates: Candidate[],
+    weights = WEIGHTS,
+    ceiling = Infinity,
+): Correction[] {
     if (candidates.length === 0) {
         return [];
     }
@@ -75,7 +86,7 @@ export function rankCorrections(typed: string, candidates: Candidate[], weights 
     const editLimit = EDIT_LIMIT.base + EDIT_LIMIT.perLetter * typed.length;
     const derivationCosts = { ...UNFITTED_COSTS, listedForm: weights.words.listedForm };
     let best: Correction[] = [];
-    let cutoff = Infinity;
+    let cutoff = ceiling;
     for (const candidate of candidates) {
         const [word, key, rarity] = candidate.row;
         const share = candidate.soundsAlike ? weights.words.sameSoundPercent / 100 : 1;
@@ -89,7 +100,7 @@ export function rankCorrections(typed: string, candidates: Candidate[], weights 
         best = [...best.filter((other) => other.word !== word), { word, cost, isCore: rarity !== null }];
         best.sort((a, b) => a.cost - b.cost || (a.word < b.word ? -1 : 1));
         const lastCore = best.filter(({ isCore }) => isCore)[MAX_CORRECTIONS - 1];
-        cutoff = Math.min(best[0].cost + MAX_COST_BEHIND, lastCore?.cost ?? Infinity);
+        cutoff = Math.min(best[0].cost + MAX_COST_BEHIND, lastCore?.cost ?? Infinity, ceiling);
     }
     // Outside the core lie misspellings and obscure terms, so only the best of them is offered beside core words.
     const kept = best.filter(({ cost }) => cost <= cutoff);

@@ -3,35 +3,38 @@
 
 /** The cost of each way in which a typed word differs from the one that was meant. */
 const EDIT_COSTS = {
-    replaced: 58,
-    replacedVowel: 47,
-    replacedSoundAlike: 36,
+    replaced: 56,
+    replacedVowel: 53,
+    /** Vowels that often spell one sound, such as "a" and "e". */
+    replacedCloseVowel: 39,
+    replacedSameSound: 30,
+    replacedSoundAlike: 38,
     replacedNeighbourKey: 39,
-    missing: 22,
+    missing: 20,
     missingVowel: 30,
-    missingDouble: 18,
-    extra: 41,
+    missingE: 28,
+    extra: 43,
     extraVowel: 43,
     extraDouble: 24,
-    /** A letter whose key is beside that of the letter before or after it. */
-    extraNeighbourKey: 47,
-    extraFinalE: 18,
+    extraFinalE: 16,
     swapped: 28,
     swappedVowels: 28,
     swappedAcross: 54,
-    firstLetter: 16,
+    firstLetter: 18,
 };
 
 const WORD_COSTS = {
     /** For each tenfold rise of the word's rarity. */
-    tenfoldRarity: 18,
+    tenfoldRarity: 20,
     /** A word outside the core, beyond what the rarest word in it costs. */
-    outsideCore: 20,
-    /** The typed letters with a space or an apostrophe: "in front" for "infront". It stands for the rarity too. */
-    sameLetters: 102,
+    outsideCore: 12,
+    /** The typed letters with a space or an apostrophe: "time stamp" for "timestamp". It stands for the rarity too. */
+    sameLetters: 108,
     capitalOrMark: 10,
     /** An inflected form, whose rarity is only estimated from its base's. */
     estimatedRarity: 8,
+    /** One of the two ends in "s", and the other does not. */
+    otherNumber: 6,
     otherLastLetter: 10,
     otherSound: 6,
     /** The percentage of its edits that a word with the same sound pays, so that "fotograf" reaches "photograph". */
@@ -42,22 +45,24 @@ const WORD_COSTS = {
 
 /** What it costs to take a rare headword as meant, beyond its rarity. A cheaper correction is offered above it. */
 const HEADWORD_COSTS = {
-    always: -24,
+    always: -26,
     noPhonetic: 25,
-    noDefinition: 17,
+    noDefinition: 47,
     /** It has both a phonetic and a note such as "learn的过去式". */
-    spokenForm: -15,
+    spokenForm: -31,
     /** Its first sense is a name, an abbreviation or a term of one field. */
-    specialised: -3,
+    specialised: -1,
 };
 
-/** Set by judgement: lists of misspellings have no answers of these kinds to fit them to. */
+/** Set by judgement: lists of misspellings have too few answers of these kinds to fit them to. */
 export const UNFITTED_COSTS = {
     /** In place of edits: the typed word without its regular ending. */
     inflection: 90,
     /** In place of edits: the typed word without a prefix or a suffix, and without two. */
     affix: 105,
     twoAffixes: 135,
+    /** As `sameLetters`, for a phrase that starts with a word of grammar: "a lot". */
+    sameLettersAfterFiller: 70,
     /** Two words run together, beyond the rarity of both. */
     missingSpace: 45,
 };
