@@ -24,8 +24,6 @@ import { openSqlite } from '../node/sqlite';
 // Fits src/lookup/spelling/weights.ts to the halves of the lists that the benchmark does not judge, and prints it.
 // Usage: npm run fit:spelling -- DICTIONARY.db FOLDER, where FOLDER is what BENCH_DATA names.
 
-/** The learners' list counts twice: it is half as long, and they are the app's users. */
-const LISTS = [COMMON_MISSPELLINGS, LEARNER_MISSPELLINGS, LEARNER_MISSPELLINGS];
 /** Each weight in turn moves by each of these for as long as that helps. */
 const STEPS = [8, 4, 4, 2, 2];
 /** Costs are in tenths of a natural logarithm. */
@@ -106,7 +104,7 @@ function fit(start: Weights, tables: (keyof Weights)[], scoreOf: (weights: Weigh
 async function main([path, folder]: string[]): Promise<void> {
     const db = openSqlite(path, { readonly: true });
     const linesOf = (file: string): string[] => readFileSync(join(folder, file), 'utf8').trim().split(/\r?\n/);
-    const misspellings = parseMisspellings(LISTS.flatMap(linesOf)).filter(
+    const misspellings = parseMisspellings([COMMON_MISSPELLINGS, LEARNER_MISSPELLINGS].flatMap(linesOf)).filter(
         ({ wrong, right }) => /^[a-z]{2,}$/.test(wrong) && !isHeldOut(right[0]),
     );
     const misses: Miss[] = [];

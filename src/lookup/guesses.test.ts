@@ -15,7 +15,7 @@ const ROWS = [
     row('potato', 2200, 's:potatoes'),
     row('thy', 10000, 'r:thier'),
     row('thier', 0, '0:thy/1:r'),
-    row('occured', 0, '0:occure/1:pd'),
+    row('occured', 0, '0:occure/1:pd', { phonetic: 'əkɜːd', definition: 'v. happened', translation: 'occur的过去式' }),
     row('potatos', 0, '0:potato/1:s'),
     row('belt', 2300, 's:belts'),
     row('pelt', 12000, 's:pelts', { definition: 'n. an animal skin' }),

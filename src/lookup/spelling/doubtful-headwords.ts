@@ -16,10 +16,11 @@ const SPECIALISED = /^\s*(?:abbr\.|\[|[^\n,;；]*(?:人名|地名|姓氏))/;
 const MAX_COST_BEHIND_HEADWORD = 25;
 
 /** Whether a headword may be a mistake. Affixes, phrases, dots and capitals are typed on purpose. */
-export function isDoubtful({ word, sw, marked, corpusRank, frq, definition }: Match, typed: string): boolean {
+export function isDoubtful({ word, sw, marked, corpusRank, frq, phonetic, definition }: Match, typed: string): boolean {
     // The British corpus also ranks some misspellings, such as "mony".
     const isFrequent = corpusRank !== null && corpusRank <= RARE_RANK && Boolean(frq || definition);
-    const isEstablished = Boolean(marked) || isFrequent || isFiller(sw);
+    const isFullyDescribed = Boolean(frq && phonetic && definition);
+    const isEstablished = Boolean(marked) || isFullyDescribed || isFrequent || isFiller(sw);
     const isTypedWithCapitals = typed === word && word !== sw;
     return (
         word.toLowerCase() === sw && /^[a-z]+$/.test(sw) && isCorrectable(sw) && !isEstablished && !isTypedWithCapitals
@@ -29,12 +30,14 @@ export function isDoubtful({ word, sw, marked, corpusRank, frq, definition }: Ma
 /** The corrections of a doubtful headword, best first; none unless the best is likelier than the headword itself. */
 export function correctHeadword(hit: Match, { candidates, rarity }: HitCandidates, weights = WEIGHTS): string[] {
     const { always, noPhonetic, noDefinition, spokenForm, specialised } = weights.headword;
+    const isNamedForm = namedBases(hit.translation ?? '').length > 0;
+    const hasListedRival = candidates.some(({ derivation }) => derivation === 'listedForm');
     const ownCost =
         rarityCost(rarity, weights) +
         always +
         (hit.phonetic ? 0 : noPhonetic) +
         (hit.definition ? 0 : noDefinition) +
-        (hit.phonetic && namedBases(hit.translation ?? '').length > 0 ? spokenForm : 0) +
+        (hit.phonetic && isNamedForm && !hasListedRival ? spokenForm : 0) +
         (SPECIALISED.test(hit.translation ?? '') ? specialised : 0);
     const corrections = rankCorrections(hit.sw, candidates, weights, ownCost + MAX_COST_BEHIND_HEADWORD);
     return corrections[0]?.cost < ownCost ? corrections.map(({ word }) => word) : [];

@@ -3,22 +3,22 @@
 
 /** The cost of each way in which a typed word differs from the one that was meant. */
 const EDIT_COSTS = {
-    replaced: 56,
+    replaced: 58,
     replacedVowel: 53,
     /** Vowels that often spell one sound, such as "a" and "e". */
     replacedCloseVowel: 39,
     replacedSameSound: 30,
-    replacedSoundAlike: 38,
+    replacedSoundAlike: 34,
     replacedNeighbourKey: 39,
     missing: 20,
     missingVowel: 30,
     missingE: 28,
     extra: 43,
-    extraVowel: 43,
-    extraDouble: 24,
-    extraFinalE: 16,
-    swapped: 28,
-    swappedVowels: 28,
+    extraVowel: 45,
+    extraDouble: 22,
+    extraFinalE: 14,
+    swapped: 26,
+    swappedVowels: 26,
     swappedAcross: 54,
     firstLetter: 18,
 };
@@ -29,12 +29,12 @@ const WORD_COSTS = {
     /** A word outside the core, beyond what the rarest word in it costs. */
     outsideCore: 12,
     /** The typed letters with a space or an apostrophe: "time stamp" for "timestamp". It stands for the rarity too. */
-    sameLetters: 108,
+    sameLetters: 124,
     capitalOrMark: 10,
     /** An inflected form, whose rarity is only estimated from its base's. */
-    estimatedRarity: 8,
+    estimatedRarity: 6,
     /** One of the two ends in "s", and the other does not. */
-    otherNumber: 6,
+    otherNumber: 8,
     otherLastLetter: 10,
     otherSound: 6,
     /** The percentage of its edits that a word with the same sound pays, so that "fotograf" reaches "photograph". */
@@ -48,7 +48,7 @@ const HEADWORD_COSTS = {
     always: -26,
     noPhonetic: 25,
     noDefinition: 47,
-    /** It has both a phonetic and a note such as "learn的过去式". */
+    /** It has both a phonetic and a note such as "learn的过去式", and its base lists no regular form in its place. */
     spokenForm: -31,
     /** Its first sense is a name, an abbreviation or a term of one field. */
     specialised: -1,
