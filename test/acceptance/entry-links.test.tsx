@@ -35,6 +35,7 @@ their,,,pron. 他们的,5,1,zk,40,
 thier,,,abbr. 蒂尔,,,,,
 look,,,vi. 看,5,1,zk,80,
 ${PARTICLES.map((word) => `look ${word},,,看 ${word},,,,,\n${word},,,prep. 介词,,,,50,`).join('\n')}
+epic,,${'on and '.repeat(1000)},n. 史诗,,,,9000,
 saga,,${LONG_DEFINITION},n. 传奇,,,,9000,
 `;
 
@@ -90,6 +91,12 @@ test('a very long definition shows its start, and the rest on request', async ()
     expect(screen.getAllByTestId('english-sense').length).toBeLessThan(40);
     await press('Show all definitions');
     expect(screen.getAllByTestId('english-sense').length).toBe(60);
+});
+
+test('a line that runs on for pages is one plain text', async () => {
+    await openFromWords('epic');
+    await settle();
+    expect(screen.getByTestId('english-sense').children).toHaveLength(1);
 });
 
 describe('a form of another word', () => {

@@ -17,8 +17,8 @@ type Props = {
     children?: ReactNode;
 };
 
-/** "n. " or "vt. " at the start of a gloss. */
-const PART_LABEL = /^[a-z]+\. */;
+/** "n. " or "vt.& vi. " at the start of a gloss. */
+const PART_LABEL = /^(?:[a-z]+\.[ &]*)+/;
 
 function Gloss({ gloss, match }: ListedWord): ReactNode {
     const text = gloss.slice(0, match?.[0]);
