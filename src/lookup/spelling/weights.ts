@@ -57,10 +57,10 @@ const HEADWORD_COSTS = {
 /** Set by judgement: lists of misspellings have too few answers of these kinds to fit them to. */
 export const UNFITTED_COSTS = {
     /** In place of edits: the typed word without its regular ending. */
-    inflection: 90,
+    inflection: 70,
     /** In place of edits: the typed word without a prefix or a suffix, and without two. */
-    affix: 105,
-    twoAffixes: 135,
+    affix: 85,
+    twoAffixes: 115,
     /** As `sameLetters`, for a phrase that starts with a word of grammar: "a lot". */
     sameLettersAfterFiller: 70,
     /** Two words run together, beyond the rarity of both. */
