@@ -41,13 +41,16 @@ const VALUES = {
     oxford: inFull(10),
 };
 
+/** This text can only be a row's middle item: no value is an empty string, and quotes in a string are escaped. */
+const WITH_COLONS = `replace(?, ',"",', ':')`;
+
 /** Inserts one object of rows. OFFSET keeps SQLite from repeating the subquery's work for each column. */
 export const INSERT_ROWS = `
     INSERT INTO stardict (${Object.keys(VALUES).join(', ')})
     SELECT ${Object.values(VALUES).join(', ')}
     FROM (
         SELECT key AS name, unicode(key) - ${'0'.charCodeAt(0)} AS form, instr(key, ' ') AS gap, value AS cells
-        FROM json_each(?) LIMIT -1 OFFSET 0
+        FROM json_each(${WITH_COLONS}) LIMIT -1 OFFSET 0
     )`;
 
 /**
@@ -124,7 +127,7 @@ function unusualWords(words: string[]): number[] {
     return found;
 }
 
-/** The pending rows from index `start` up to `end`, as the members of a JSON object. */
+/** The pending rows from index `start` up to `end`, as members for `INSERT_ROWS`. */
 export function membersOf(pending: PendingRows, start: number, end: number): string {
     const words = pending.words.slice(start, end);
     const items = pending.items.slice(start * 3, end * 3);
@@ -133,6 +136,5 @@ export function membersOf(pending: PendingRows, start: number, end: number): str
         const index = unusual[at];
         items[index * 3] = `${(items[index * 3] as string)[0]}=${key} ${words[index]}`;
     });
-    // This text can only be a row's middle item: no value is an empty string, and quotes in a string are escaped.
-    return JSON.stringify(items).slice(1, -1).replaceAll(',"",', ':');
+    return JSON.stringify(items).slice(1, -1);
 }

@@ -18,6 +18,9 @@ const BATCH_ROWS = 5000;
 /** Very long rows end a batch early, to keep memory flat. */
 const BATCH_CHARS = 1024 * 1024;
 
+/** The strings made from this much at a time are small enough for the garbage collector's quick path. */
+const PARSED_BYTES = 64 * 1024;
+
 /** Loads the rows, and gives how many were inserted. */
 export async function loadCsv(
     db: SqlDatabase,
@@ -60,17 +63,23 @@ export async function loadCsv(
     const reader = createRowReader(layout, tally, pending);
     const parser = createCsvParser(layout.separator, reader.read, reader.readLast);
     const decoder = createDecoder(layout.label, encodingFailure(layout.encoding));
+
+    function parse(text: string): void {
+        // Zeros are what an interrupted download leaves, and SQLite would cut a string at them.
+        const zero = text.indexOf('\0');
+        reader.lookAhead(text);
+        parser.push(zero === -1 ? text : text.slice(0, zero));
+        if (zero !== -1) {
+            throw new ImportError({ reason: 'damagedRow', line: parser.row() });
+        }
+    }
+
     try {
         for (let piece = await bytes(); piece; piece = await bytes()) {
-            const text = decoder.push(piece);
-            // Zeros are what an interrupted download leaves, and SQLite would cut a string at them.
-            const zero = text.indexOf('\0');
-            reader.lookAhead(text);
-            parser.push(zero === -1 ? text : text.slice(0, zero));
-            if (zero !== -1) {
-                throw new ImportError({ reason: 'damagedRow', line: parser.row() });
+            for (let start = 0; start < piece.length; start += PARSED_BYTES) {
+                parse(decoder.push(piece.subarray(start, start + PARSED_BYTES)));
+                await packPending();
             }
-            await packPending();
         }
         decoder.end({ reason: 'damagedRow', line: parser.row() });
         parser.end();

@@ -22,6 +22,18 @@ export type CsvParser = {
 /** Rows are numbered as in a spreadsheet, where one whose cell `spansLines` counts once. `text` is as it was written. */
 export type RowHandler = (cells: string[], row: number, text: string, spansLines: boolean) => void;
 
+/** The lines, and a text in which they lie `endLength` apart. That is a copy only if the line ends are CR or mixed. */
+function splitLines(written: string): { text: string; lines: string[]; endLength: number } {
+    if (!written.includes('\r')) {
+        return { text: written, lines: written.split('\n'), endLength: 1 };
+    }
+    const lines = written.split('\r\n');
+    if (lines.length === written.split('\r').length && lines.length === written.split('\n').length) {
+        return { text: written, lines, endLength: 2 };
+    }
+    return splitLines(lines.join('\n').replaceAll('\r', '\n'));
+}
+
 /** The cells of a line whose quotes each enclose one whole cell, as most do; null for any other line. */
 function simplyQuotedCells(line: string, separator: string): string[] | null {
     // Each quoted cell shrinks to one quote while the line is split, and is then put back.
@@ -138,8 +150,8 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
         }
     }
 
-    function takeLines(text: string): void {
-        const lines = text.split('\n');
+    function takeLines(written: string): void {
+        const { text, lines, endLength } = splitLines(written);
         partialLine = lines.pop() as string;
         // One search for the next quote serves all the lines before it.
         let nextQuote = -1;
@@ -155,7 +167,7 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
             } else {
                 takeLine(line, onRow);
             }
-            start = end + 1;
+            start = end + endLength;
         }
     }
 
@@ -166,7 +178,7 @@ export function createCsvParser(separator: string, onRow: RowHandler, onLastRow 
             }
             const fresh = endedOnCr && text[0] === '\n' ? text.slice(1) : text;
             endedOnCr = text[text.length - 1] === '\r';
-            takeLines(partialLine + fresh.replaceAll('\r\n', '\n').replaceAll('\r', '\n'));
+            takeLines(partialLine + fresh);
             checkSize(rowText + partialLine);
         },
         end() {
