@@ -14,6 +14,12 @@ export async function openAppDatabase(): Promise<SqlDatabase> {
     return wrapDatabase(await openDatabaseAsync('app.db'), rethrowWriteError);
 }
 
+/**
+ * A private window copies the whole file each time that it grows, so small writes would take many seconds. SQLite
+ * writes a backup in the page size that the destination already has, and the result still has the source's.
+ */
+const PREPARE_COPY = 'PRAGMA journal_mode = OFF; PRAGMA page_size = 65536; PRAGMA user_version = 0';
+
 async function storeBytes(name: string, content: Blob | Response): Promise<void> {
     const sourceDatabase = await deserializeDatabaseAsync(new Uint8Array(await content.arrayBuffer()), {
         useNewConnection: true,
@@ -21,7 +27,7 @@ async function storeBytes(name: string, content: Blob | Response): Promise<void>
     try {
         const destDatabase = await openDatabaseAsync(name);
         await destDatabase
-            .execAsync('PRAGMA journal_mode = OFF')
+            .execAsync(PREPARE_COPY)
             .then(() => backupDatabaseAsync({ sourceDatabase, destDatabase }))
             .catch(rethrowWriteError)
             .finally(() => destDatabase.closeAsync());
