@@ -37,7 +37,7 @@ const storedDatabases = (page) =>
 test('check 1: a fresh install with no network opens "hello" and remembers it', async ({ page, context }) => {
     await context.setOffline(true);
     await openEntry(page, 'hello');
-    for (const content of ['/həˈləʊ/', '你好, 喂', 'a greeting']) {
+    for (const content of ['/həˈləu/', '喂, 嘿', 'an expression of greeting']) {
         await expect(text(page, content)).toBeVisible();
     }
     await goBack(page);
@@ -49,7 +49,7 @@ test('check 2: "long time" and "long-time" both list "longtime" under Similar wo
         await search(page, query);
         await expect(text(page, `No exact match for “${query}”.`)).toBeVisible();
         await expect(page.getByRole('heading', { name: 'Similar words' })).toBeVisible();
-        await expect(shown(page, 'result-row')).toHaveText([/^longtime.*长期的/]);
+        await expect(shown(page, 'result-row')).toHaveText([/^longtime.*长时间的/]);
     }
 });
 
