@@ -23,7 +23,9 @@ async function answerChat(request, response) {
         return;
     }
     response.writeHead(200, { 'content-type': 'application/json' });
-    response.end(JSON.stringify({ model: 'loopback', choices: [{ message: { content: NOTE.replace('world', '**world**') } }] }));
+    response.end(
+        JSON.stringify({ model: 'loopback', choices: [{ message: { content: NOTE.replace('world', '**world**') } }] }),
+    );
 }
 
 export default async function openSite() {

@@ -21,7 +21,9 @@ for (const [name, content] of [
         await openDictionaries(page);
         const release = await holdReading(page, 1e6);
         await startImport(page, name, content());
-        await expect(text(page, name.endsWith('csv') ? en.importing.stage.reading : en.importing.stage.copying)).toBeVisible();
+        await expect(
+            text(page, name.endsWith('csv') ? en.importing.stage.reading : en.importing.stage.copying),
+        ).toBeVisible();
 
         const session = await context.newCDPSession(page);
         const { usage } = await session.send('Storage.getUsageAndQuota', { origin: SITE_URL });

@@ -20,11 +20,17 @@ const HEADWORDS = `
 /** The headwords that are a translation of each of the text's words, in order. It takes at most one statement. */
 export async function findCompounds(db: SqlDatabase, text: string, ofWords: Candidate[][]): Promise<Glossed[]> {
     // Letters at either end stand for themselves: 维生素C is "vitamin C".
-    const [before, after] = [/^[a-z0-9]+/, /[a-z0-9]+$/].map((letters) => (letters.exec(text) ?? []).map((run) => [run]));
+    const [before, after] = [/^[a-z0-9]+/, /[a-z0-9]+$/].map((letters) =>
+        (letters.exec(text) ?? []).map((run) => [run]),
+    );
     const choices = [...before, ...ofWords.map((candidates) => candidates.map(({ entry }) => entry.word)), ...after];
     const phrases = choices
         .map((words) => words.slice(0, TRIED[choices.length] ?? 0))
         .reduce((starts, words) => starts.flatMap((start) => words.map((word) => `${start} ${word}`.trim())), ['']);
     const rows = phrases.some(Boolean) ? await db.all<MeaningRow>(HEADWORDS, [JSON.stringify(phrases)]) : [];
-    return toList(rows.filter((row) => sharedCharacters(text, row.meaning?.toLowerCase() ?? '') >= MIN_SHARED && !isOffensive(row)));
+    return toList(
+        rows.filter(
+            (row) => sharedCharacters(text, row.meaning?.toLowerCase() ?? '') >= MIN_SHARED && !isOffensive(row),
+        ),
+    );
 }

@@ -57,6 +57,8 @@ export function findSense(translation: string, query: Query): SenseMatch | null 
     if (wanted.length === 0 || !mentions(translation)) {
         return null;
     }
-    const matches = linesOf(translation).flatMap((line, place) => (mentions(line) ? matchesIn(line, place, wanted) : []));
+    const matches = linesOf(translation).flatMap((line, place) =>
+        mentions(line) ? matchesIn(line, place, wanted) : [],
+    );
     return (query.ending ? matches.find((match) => fitsEnding(match, query)) : null) ?? matches[0] ?? null;
 }
