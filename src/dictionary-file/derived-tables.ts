@@ -9,6 +9,9 @@ import type { SqlDatabase } from '@/models/sql';
 
 // Builds the `dict_` tables, which lookups need and which can all be made again from `stardict`.
 
+/** SQLite sorts in runs of the cache's size, here in KiB. Short runs on several threads are quickest, and use less memory. */
+export const SORT_SETTINGS = 'PRAGMA cache_size = -4000; PRAGMA threads = 4';
+
 /** `onPage` is called between statements, and throws if the work is cancelled. */
 type Step = (db: SqlDatabase, onPage: () => void) => Promise<void>;
 

@@ -1,4 +1,4 @@
-import { buildDerivedTables } from '@/dictionary-file/derived-tables';
+import { buildDerivedTables, SORT_SETTINGS } from '@/dictionary-file/derived-tables';
 import { stampFormat } from '@/dictionary-file/schema';
 import type { SqlDatabase } from '@/models/sql';
 
@@ -27,16 +27,13 @@ export const UPGRADES: Record<number, UpgradeStep[]> = {
     1: [dropDerivedTables, buildDerivedTables],
 };
 
-/** The cache in KiB and the sorting threads that an import has. */
-const UPGRADE_SETTINGS = 'PRAGMA cache_size = -8000; PRAGMA threads = 2';
-
 /** Brings a file of an older `version` to the current format. */
 export async function upgradeFile(
     db: SqlDatabase,
     version: number,
     onProgress: (fraction: number) => void,
 ): Promise<void> {
-    await db.exec(UPGRADE_SETTINGS);
+    await db.exec(SORT_SETTINGS);
     for (const step of UPGRADES[version]) {
         await step(db, onProgress);
     }

@@ -1,4 +1,4 @@
-import { buildDerivedTables } from '@/dictionary-file/derived-tables';
+import { buildDerivedTables, SORT_SETTINGS } from '@/dictionary-file/derived-tables';
 import { stampFormat } from '@/dictionary-file/schema';
 import { loadCsv } from '@/importing/csv/load-csv';
 import { ImportError } from '@/importing/import-error';
@@ -15,10 +15,10 @@ import type { SqlDatabase } from '@/models/sql';
 
 // Writes one dictionary file from a source: load the rows, index them, rank them, verify.
 
-// A file that fails halfway is deleted, so it needs no journal. Sorts use two more threads.
+// A file that fails halfway is deleted, so it needs no journal.
 const BUILD_SETTINGS = `
     PRAGMA page_size = 8192; PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF; PRAGMA locking_mode = EXCLUSIVE;
-    PRAGMA cache_size = -8000; PRAGMA threads = 2`;
+    ${SORT_SETTINGS}`;
 
 /** The characters that `hasChinese` looks for. */
 const HAS_CHINESE_GLOB = '*[\u3400-\u9fff\u3007\u{20000}-\u{3ffff}]*';
