@@ -81,7 +81,7 @@ test('check 6: a CSV of 100,000 rows imports with progress and becomes searchabl
     await launch();
     openDictionaries();
     const indexing = holdSql((sql) => /CREATE INDEX/i.test(sql));
-    await startImport('words.csv', `${numberedCsv(99_998)},no word\nword7,again\n`);
+    await startImport('words.csv', `${numberedCsv(99_998)},no word\nword7,n. 第7个词\n`);
     await indexing.reached;
     await screen.findByText('Building indexes');
     expect(screen.getByText(/^(99,99\d|100,000)$/)).toBeOnTheScreen();

@@ -76,7 +76,7 @@ test('check 5: "qzxqzx" finds nothing, links to Dictionaries and is not remember
 test('check 6: a CSV of 100,000 rows imports with progress and becomes searchable', async ({ page }) => {
     await openDictionaries(page);
     const resume = await holdReading(page, 2_000_000);
-    await startImport(page, 'words.csv', `${numberedCsv(99_998)},no word\nword7,again\n`);
+    await startImport(page, 'words.csv', `${numberedCsv(99_998)},no word\nword7,n. 第7个词\n`);
     await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
     await expect(text(page, /^[\d.]+ [KM]B of 2\.\d MB$/)).toBeVisible();
     await resume();
