@@ -107,7 +107,7 @@ describe('a form of another word', () => {
             expect(card.getByText(text)).toBeOnTheScreen();
         }
         expect(card.getByLabelText('Collins rating: 3 of 5 stars')).toBeOnTheScreen();
-        await press(/^past or past participle of encounter/);
+        await press(/^past of encounter \(or past participle\)/);
         await expectEntry('encounter');
     });
 

@@ -59,14 +59,14 @@ test('the header takes the word once it has scrolled away', async ({ page }) => 
 test("an inflected form shows its base's marks, and leads to it", async ({ page }) => {
     await openEntry(page, 'encountered');
     await expect(shown(page, 'base-card')).toContainText(/encounter.*遭遇.*Collins.*CET-4/);
-    await button(page, /^past or past participle of encounter/).tap();
+    await button(page, /^past of encounter \(or past participle\)/).tap();
     await expect(shown(page, 'headword')).toHaveText('encounter');
 });
 
 test('the plural of "aid" says so before it says AIDS, and "numb" is a footnote to "number"', async ({ page }) => {
     await openEntry(page, 'aid');
     await button(page, 'Plural, aids').tap();
-    await expect(shown(page, 'base-card')).toContainText(/^plural (or third person )?of aid/);
+    await expect(shown(page, 'base-card')).toContainText(/^plural of aid/);
     expect(await topOf(shown(page, 'base-card'))).toBeLessThan(await topOf(text(page, 'Chinese definitions')));
 
     await button(page, 'New search').click();

@@ -14,10 +14,12 @@ import type { BaseForm } from '@/models/entry-detail';
 
 type BaseProps = { base: BaseForm; onOpen(word: string): void };
 
-/** "plural of aid", or "past or past participle of encounter". */
+/** "plural of aid", or "past of encounter (or past participle)". */
 function relationOf({ word, kinds }: BaseForm, t: TFunction): string {
-    const names = kinds.map((kind) => t(`entry.form.${kind}`).toLowerCase());
-    return t('entry.formOf', { word, kinds: names.join(t('entry.or')) || t('entry.anyForm') });
+    const [kind = t('entry.anyForm'), ...others] = kinds.map((one) => t(`entry.form.${one}`).toLowerCase());
+    return others.length > 0
+        ? t('entry.formsOf', { word, kind, others: others.join(t('entry.or')) })
+        : t('entry.formOf', { word, kind });
 }
 
 function BaseCard({ base, onOpen }: BaseProps): ReactNode {
