@@ -1,7 +1,7 @@
 import { lookUp } from '@/lookup/look-up';
 
 import { watchedSources } from '../../scripts/bench/recording';
-import { dictionaryOf } from '../../test/support/dictionary';
+import { dictionaryOf, sourcesOf } from '../../test/support/dictionary';
 import { LOOKUP_ROWS } from '../../test/support/lookup-rows';
 
 // The glosses are model-written.
@@ -178,3 +178,13 @@ test('a strip key that very many headwords share still gives its word', async ()
     expect(await guessesFor('fire’s', { ...sources, dictionary })).toEqual(['fire']);
     expect((await dictionary.all('SELECT word FROM dict_words')).length).toBeLessThan(30);
 });
+
+test('an abbreviation that is typed in capitals is not doubted, although the data has it in lowercase', async () => {
+    const small = await sourcesOf([
+        { word: 'use', translation: 'v. 用', frq: 90 },
+        { word: 'usb', translation: 'abbr. 通用串行总线' },
+        ...Array.from({ length: 20_000 }, (_, n) => ({ word: `w${n}`, translation: 'n. 词', frq: 1000 + n })),
+    ]);
+    expect(await lookUp(small, 'USB')).toMatchObject({ kind: 'exact', guesses: [] });
+    expect(await lookUp(small, 'usb')).toMatchObject({ kind: 'exact', guesses: [{ word: 'use' }] });
+}, 30_000);

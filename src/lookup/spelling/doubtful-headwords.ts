@@ -16,12 +16,15 @@ const SPECIALISED = /^\s*(?:abbr\.|\[|[^\n,;；]*(?:人名|地名|姓氏))/;
 const MAX_COST_BEHIND_HEADWORD = 25;
 
 /** Whether a headword may be a mistake. Affixes, phrases, dots and capitals are typed on purpose. */
-export function isDoubtful({ word, sw, marked, corpusRank, frq, phonetic, definition }: Match, typed: string): boolean {
+export function isDoubtful(hit: Match, typed: string): boolean {
+    const { word, sw, marked, corpusRank, frq, phonetic, definition, translation } = hit;
     // The British corpus also ranks some misspellings, such as "mony".
     const isFrequent = corpusRank !== null && corpusRank <= RARE_RANK && Boolean(frq || definition);
     const isFullyDescribed = Boolean(frq && phonetic && definition);
     const isEstablished = Boolean(marked) || isFullyDescribed || isFrequent || isFiller(sw);
-    const isTypedWithCapitals = typed === word && word !== sw;
+    // The data has some abbreviations in lowercase, such as "usb".
+    const isAbbreviation = typed === word.toUpperCase() && SPECIALISED.test(translation ?? '');
+    const isTypedWithCapitals = (typed === word && word !== sw) || isAbbreviation;
     return (
         word.toLowerCase() === sw && /^[a-z]+$/.test(sw) && isCorrectable(sw) && !isEstablished && !isTypedWithCapitals
     );
