@@ -91,7 +91,7 @@ test('check 6: a CSV of 100,000 rows imports with progress and becomes searchabl
     await screen.findByText('Dictionary ready');
     expect(screen.getByText('Empty word')).toBeOnTheScreen();
     expect(screen.getByText('first at row 100000')).toBeOnTheScreen();
-    expect(screen.getByText('first at row 100001')).toBeOnTheScreen();
+    expect(screen.getByText(/^word7\sfirst at row 100001$/)).toBeOnTheScreen();
     await press('Use this dictionary');
     await screen.findByText('words.csv · 99,998 entries');
     await openEntry('word54321');
