@@ -143,7 +143,7 @@ test('check 11: the four forms of "run" are listed, and "running" opens', async 
     await openEntry(page, 'run');
     const forms = [/^Pastran/, /^Past participlerun/, /^Present participlerunning/, /^Third personruns/];
     await expect(shown(page, 'form-row')).toHaveText(forms);
-    await text(page, 'running').click();
+    await button(page, 'Present participle, running').click();
     await expect(shown(page, 'headword')).toHaveText('running');
 });
 

@@ -21,8 +21,8 @@ test("nothing is requested but the app's own files, until one request on the AI 
     const outside = () => requests.filter((request) => !isOwnFile(request));
 
     await launch(page);
-    await search(page, 'helo');
-    await shown(page, 'guess-chip').first().click();
+    await search(page, 'recieve');
+    await shown(page, 'guess-row').first().click();
     await expect(button(page, 'More info (AI)')).toBeEnabled();
     await goBack(page);
     await installDictionary(page, 'words.csv', `${numberedCsv(10)}long,${'长'.repeat(400)}\n`);
