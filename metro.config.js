@@ -15,10 +15,6 @@ const config = getDefaultConfig(__dirname);
 // SQLite for the web, and the sample dictionary.
 config.resolver.assetExts.push('wasm', 'db');
 
-// obscenity's ES module only wraps its CommonJS one, in a way that Metro reads as undefined on the web.
-config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(name === 'obscenity' ? { ...context, isESMImport: false } : context, name, platform);
-
 // A web bundle has the build-time settings compiled in, so a cached one must not outlive them.
 config.cacheVersion = JSON.stringify(appConfig());
 

@@ -1,5 +1,3 @@
-import { englishDataset } from 'obscenity';
-
 // The word list of the obscenity package, adapted to a dictionary. The three groups here are model-labelled.
 
 /** Listed for chat filters, but they are the proper terms, which a dictionary has to give. */
@@ -28,6 +26,8 @@ const COMPOUNDS = [
 ].join('|');
 
 function listedWords(): string[] {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- loading it takes a frame, which launch can't spare
+    const { englishDataset } = require('obscenity') as typeof import('obscenity');
     const words: string[] = [];
     // The package has no other way to visit its entries. Nothing is removed.
     englishDataset.removePhrasesIf(({ metadata }) => {
@@ -38,15 +38,19 @@ function listedWords(): string[] {
 }
 
 const SPARED = new Set([...wordsIn(PROPER_TERMS), ...wordsIn(AMBIGUOUS_WORDS)]);
-const OFFENSIVE_WORDS = [...listedWords().filter((word) => !SPARED.has(word)), ...wordsIn(MORE_WORDS)];
 
 // The package's own matcher looks for disguised words, so it takes "feckless" and "trafficker" for obscenities.
-const OFFENSIVE = new RegExp(`\\b(?:${OFFENSIVE_WORDS.join('|')})${ENDINGS}\\b|${COMPOUNDS}`);
+function offensivePattern(): RegExp {
+    const words = [...listedWords().filter((word) => !SPARED.has(word)), ...wordsIn(MORE_WORDS)];
+    return new RegExp(`\\b(?:${words.join('|')})${ENDINGS}\\b|${COMPOUNDS}`);
+}
+
+let offensive: RegExp | undefined;
 const AMBIGUOUS = new RegExp(`\\b(?:${wordsIn(AMBIGUOUS_WORDS).join('|')})s?\\b`);
 
 /** Whether English text has a word that offends in its main sense. */
 export function hasOffensiveWord(text: string): boolean {
-    return OFFENSIVE.test(text.toLowerCase());
+    return (offensive ??= offensivePattern()).test(text.toLowerCase());
 }
 
 /** Whether English text has a word that is innocent in its main sense and offensive in another. */

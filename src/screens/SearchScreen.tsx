@@ -16,6 +16,7 @@ import { useHistory } from '@/context/history-context';
 import { useDictionaries } from '@/hooks/use-dictionaries';
 import { useOtherDictionaries } from '@/hooks/use-other-dictionaries';
 import { useSearch } from '@/hooks/use-search';
+import { useWarmUp } from '@/hooks/use-warm-up';
 import { isFullDictionary } from '@/models/dictionary';
 import type { ScreenProps } from '@/screens/routes';
 import { useShowAnswer } from '@/screens/use-show-answer';
@@ -122,6 +123,7 @@ function SearchSession({
 
 /** The Search screen. */
 export default function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactNode {
+    useWarmUp();
     return (
         <SearchSession
             key={route.params?.startedAt}
