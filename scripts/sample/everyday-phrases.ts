@@ -2,7 +2,7 @@ import { normalise } from '@/dictionary-file/keys';
 import { hasOffensiveWord } from '@/lookup/offensive-words';
 import { isVariable, tokenise } from '@/lookup/phrases/tokens';
 import { firstNotations } from '@/lookup/phrases/variants';
-import { weigh } from '@/lookup/phrases/weigh';
+import { weigh } from '@/lookup/weigh';
 import type { SqlDatabase } from '@/models/sql';
 
 import { readPhraseSigns } from './phrase-signs';

@@ -1,3 +1,4 @@
+import { splitSql } from '@/dictionary-file/split-sql';
 import type { FormKind } from '@/models/entry-detail';
 
 // Reads ECDICT's `exchange` field, such as "p:ran/d:run/i:running/3:runs". Imports and lookups both do so in SQL.
@@ -32,7 +33,7 @@ export function codesOf(kinds: FormKind[]): string {
 
 /** SQL for a table named `pair`, with a row for each part of the field that the expression gives. */
 export function pairsOf(exchange: string): string {
-    return `json_each('[' || replace(json_quote(${exchange}), '/', '","') || ']') pair`;
+    return `json_each(${splitSql(exchange, '/')}) pair`;
 }
 
 /** SQL for the two halves of a `pair`. */

@@ -1,3 +1,5 @@
+import { splitSql } from '@/dictionary-file/split-sql';
+
 // How a translation divides into senses. The index splits it in SQL and the lookup in JavaScript, both by these tables.
 
 /** Only this much of a translation is searched. */
@@ -67,7 +69,7 @@ export function roughPiecesSql(translation: string): string {
 /** SQL for a JSON array of the pieces of a column that `roughPiecesSql` made. */
 export function piecesSql(rough: string): string {
     const barred = `iif(${rough} GLOB '*[^\u3400-\u9fffa-z|${NOTE_MARK}]*', ${replaced(rough, ALL_MARKS)}, ${rough})`;
-    return `'[' || replace(json_quote(${barred}), '|', '","') || ']'`;
+    return splitSql(barred, '|');
 }
 
 /** SQL for `unlabelled`, which is `text` without its label, and without the note that it may start with. */

@@ -5,6 +5,7 @@ import {
     VARIABLE_WORDS,
 } from '@/dictionary-file/derived/phrase-vocabulary';
 import { TRANSLATED } from '@/dictionary-file/ranks';
+import { splitSql } from '@/dictionary-file/split-sql';
 import type { SqlDatabase } from '@/models/sql';
 
 // `dict_phrase_keys` has each phrase under its phrase key, which is its fixed words: "make up one's mind" is
@@ -26,7 +27,7 @@ const quoted = (text: string): string => `'${text.split("'").join("''")}'`;
 const sqlList = (words: string[]): string => `(${words.map(quoted).join(', ')})`;
 
 /** The words of an SQL text, as a table with the column `value`. */
-const wordsOf = (text: string): string => `json_each('[' || replace(json_quote(${text}), ' ', '","') || ']')`;
+const wordsOf = (text: string): string => `json_each(${splitSql(text, ' ')})`;
 
 /** SQL for the phrase key of an SQL text. Most headwords have no mark or capital, and are spared the rewrites. */
 function phraseKeyOf(text: string): string {

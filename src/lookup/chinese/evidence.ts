@@ -42,8 +42,6 @@ export const WEIGHTS = {
 
 export type Evidence = Record<keyof typeof WEIGHTS, number>;
 
-const SIGNS = Object.keys(WEIGHTS) as (keyof Evidence)[];
-
 /** Ranks are raised by this, since the most frequent words are frequent for their many other senses. */
 const RANK_OFFSET = 100;
 /** What a word without a rank counts as. */
@@ -83,9 +81,4 @@ export function evidenceOf({ entry, sense, gloss }: Candidate, query: Query): Ev
         definition: Number(isUnranked && !!entry.hasDefinition),
         form: Number(entry.base !== null),
     };
-}
-
-/** The log-odds that the evidence adds up to. */
-export function weigh(evidence: Evidence): number {
-    return SIGNS.reduce((sum, sign) => sum + evidence[sign] * WEIGHTS[sign], 0);
 }

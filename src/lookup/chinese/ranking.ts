@@ -1,9 +1,10 @@
 import type { Candidate, Found } from '@/lookup/chinese/candidates';
-import { type Evidence, evidenceOf, weigh } from '@/lookup/chinese/evidence';
+import { type Evidence, evidenceOf, WEIGHTS } from '@/lookup/chinese/evidence';
 import { isOfferable } from '@/lookup/chinese/offerable';
 import type { Query } from '@/lookup/chinese/queries';
 import { withoutRepeats } from '@/lookup/chinese/repeats';
 import { MAX_ROWS } from '@/lookup/rows';
+import { weigh } from '@/lookup/weigh';
 
 // Puts the candidates in order, and leaves out those that should not be offered.
 
@@ -17,7 +18,13 @@ const MAX_CONSIDERED = 26;
 /** The asked part of speech comes first, and within it the words on which both dictionaries agree. */
 function scoreOf(candidate: Candidate, query: Query): Scored {
     const evidence = evidenceOf(candidate, query);
-    return { candidate, query, evidence, tier: 2 * evidence.askedPart + evidence.agreement, score: weigh(evidence) };
+    return {
+        candidate,
+        query,
+        evidence,
+        tier: 2 * evidence.askedPart + evidence.agreement,
+        score: weigh(evidence, WEIGHTS),
+    };
 }
 
 /** The candidates of queries that ask for the same thing, as one list of at most 20, best first. */

@@ -5,9 +5,9 @@ import { findCandidates } from '@/lookup/phrases/candidates';
 import { MATCH_WEIGHTS } from '@/lookup/phrases/evidence';
 import { inOrder, isOutdone, type Scored } from '@/lookup/phrases/rivals';
 import { type Token, tokenise } from '@/lookup/phrases/tokens';
-import { weigh } from '@/lookup/phrases/weigh';
 import { standsForNoun } from '@/lookup/phrases/word-classes';
 import { toList } from '@/lookup/rows';
+import { weigh } from '@/lookup/weigh';
 import type { Glossed } from '@/models/glossed';
 import type { LookupSources } from '@/models/lookup';
 
