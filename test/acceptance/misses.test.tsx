@@ -137,7 +137,12 @@ describe('the other dictionaries', () => {
         await importOnly('full.csv', FULL);
         search('zymurgy');
         await press(/^zymurgy, /);
-        fireEvent.press(await screen.findByText('brewing'));
+        await expectEntry('zymurgy');
+        // Each screen redraws once more after its first frame, and a press on a replaced element is lost.
+        await settle();
+        fireEvent.press(screen.getByText('brewing'));
+        await screen.findByRole('link', { name: 'Open Dictionaries' });
+        await settle();
         await press('Open Dictionaries', 'link');
         await screen.findByRole('button', { name: 'Import CSV' });
         expect(stack().length).toBe(4);
